@@ -1,0 +1,45 @@
+import * as z from 'zod';
+
+import { RECORD_TYPES, timestampSchema } from '../records/index.ts';
+
+export const DEFAULT_BATCH_SIZE = 200;
+export const MAX_BATCH_SIZE = 1000;
+
+export const pullQuerySchema = z.object({
+  collection: z.enum(RECORD_TYPES).optional(),
+  since: timestampSchema.optional(),
+  limit: z.coerce
+    .number({ error: ({ input }) => `limit must be between 1 and ${MAX_BATCH_SIZE}, received ${String(input)}` })
+    .int()
+    .min(1)
+    .max(MAX_BATCH_SIZE)
+    .default(DEFAULT_BATCH_SIZE),
+});
+
+/** Keeps unknown fields and types, so that an older app never strips what a newer one wrote. */
+const serverRecordSchema = z.looseObject({ id: z.string(), type: z.string() });
+
+const checkpointSchema = z.object({ updatedAt: z.string(), id: z.string() });
+
+export const pullResponseSchema = z.object({
+  documents: z.array(serverRecordSchema),
+  checkpoint: checkpointSchema.nullable(),
+});
+
+/** Validates the envelope only. Records are validated one by one, so that a 422 can name each invalid one. */
+export const pushBodySchema = z
+  .array(z.object({ newDocumentState: z.looseObject({ id: z.string() }), assumedMasterState: z.unknown().optional() }))
+  .max(MAX_BATCH_SIZE, { error: `a push must hold at most ${MAX_BATCH_SIZE} records` });
+
+export const pushResponseSchema = z.array(serverRecordSchema);
+
+const rejectionSchema = z.object({ id: z.string(), reason: z.string() });
+
+export const pushRejectionSchema = z.object({ rejected: z.array(rejectionSchema).min(1) });
+
+export const healthSchema = z.object({ schemaVersion: z.int() });
+
+export type PullQuery = z.output<typeof pullQuerySchema>;
+export type Checkpoint = z.output<typeof checkpointSchema>;
+export type PushBody = z.output<typeof pushBodySchema>;
+export type Rejection = z.output<typeof rejectionSchema>;

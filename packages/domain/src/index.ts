@@ -1,0 +1,4 @@
+export * from './api/index.ts';
+export * from './records/index.ts';
+export * from './rules/index.ts';
+export * from './sync/index.ts';

@@ -1,0 +1,5 @@
+export * from './entity-schemas.ts';
+export * from './field-schemas.ts';
+export * from './record-schemas.ts';
+export * from './relations.ts';
+export * from './seed-records.ts';

@@ -1,0 +1,75 @@
+import type { Version } from '../records/index.ts';
+
+type LabelledVersion = Pick<Version, 'label' | 'status'>;
+
+interface ParsedLabel {
+  numbers: number[];
+  isPrerelease: boolean;
+  suffix: string;
+}
+
+const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
+
+// Labels are free text such as "v1.9", "2027.01" and "1.2.3.10", which a semver parser refuses or truncates.
+function parseLabel(label: string): ParsedLabel | null {
+  const [, digits, suffix = ''] = /(\d+(?:\.\d+)*)(.*)/.exec(label) ?? [];
+  if (digits === undefined) return null;
+  const isPrerelease = /^(-|[ .]?(alpha|beta|rc|pre|dev|[ab]\d))/i.test(suffix);
+  return { numbers: digits.split('.').map(Number), isPrerelease, suffix };
+}
+
+function compareParsedLabels(left: ParsedLabel, right: ParsedLabel): number {
+  for (let index = 0; index < Math.max(left.numbers.length, right.numbers.length); index++) {
+    const difference = (left.numbers[index] ?? 0) - (right.numbers[index] ?? 0);
+    if (difference !== 0) return difference;
+  }
+  return Number(right.isPrerelease) - Number(left.isPrerelease) || collator.compare(left.suffix, right.suffix);
+}
+
+/** Ascending version order. A prerelease precedes its release, and labels without a number follow alphabetically. */
+export function compareVersionLabels(left: string, right: string): number {
+  const parsedLeft = parseLabel(left);
+  const parsedRight = parseLabel(right);
+
+  if (parsedLeft && parsedRight) return compareParsedLabels(parsedLeft, parsedRight) || collator.compare(left, right);
+  if (parsedLeft) return -1;
+  if (parsedRight) return 1;
+  return collator.compare(left, right);
+}
+
+export function sortVersions<Sorted extends Pick<Version, 'label'>>(versions: readonly Sorted[]): Sorted[] {
+  return [...versions].sort((left, right) => compareVersionLabels(left.label, right.label));
+}
+
+/** Version labels and build numbers are duplicates when their keys are equal. */
+export function getUniquenessKey(label: string): string {
+  return label.trim().toLowerCase();
+}
+
+export function isUnreleased({ status }: Pick<Version, 'status'>): boolean {
+  return status === 'planned' || status === 'in_progress';
+}
+
+/** The highest released version, else the lowest in progress, else the lowest planned. */
+export function findCurrentVersion<Found extends LabelledVersion>(versions: readonly Found[]): Found | null {
+  const sortedVersions = sortVersions(versions);
+  return (
+    sortedVersions.findLast((version) => version.status === 'released') ??
+    sortedVersions.find((version) => version.status === 'in_progress') ??
+    sortedVersions.find((version) => version.status === 'planned') ??
+    null
+  );
+}
+
+/** The lowest planned or in-progress version. */
+export function findUpcomingVersion<Found extends LabelledVersion>(versions: readonly Found[]): Found | null {
+  return sortVersions(versions.filter(isUnreleased))[0] ?? null;
+}
+
+/** The lowest planned or in-progress version above `label`. */
+export function findNextVersion<Found extends LabelledVersion>(
+  versions: readonly Found[],
+  label: string,
+): Found | null {
+  return findUpcomingVersion(versions.filter((version) => compareVersionLabels(version.label, label) > 0));
+}

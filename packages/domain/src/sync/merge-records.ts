@@ -1,0 +1,41 @@
+import type { AnyRecord, FieldValues } from '../records/index.ts';
+import { getTimestampKey, isEditableField, isMapField } from './timestamp-keys.ts';
+
+type TimestampMap = Record<string, string>;
+
+function mergeTimestampMaps(storedMap: TimestampMap, incomingMap: TimestampMap): TimestampMap {
+  const newerEntries = Object.entries(incomingMap).filter(([key, timestamp]) => timestamp > (storedMap[key] ?? ''));
+  return { ...storedMap, ...Object.fromEntries(newerEntries) };
+}
+
+/** Takes each field of `incoming` whose timestamp is strictly newer. Idempotent and independent of arrival order. */
+export function mergeRecords<Merged extends AnyRecord>(stored: Merged, incoming: Merged): Merged {
+  function isIncomingNewer(key: string): boolean {
+    return (incoming.fieldTimestamps[key] ?? '') > (stored.fieldTimestamps[key] ?? '');
+  }
+
+  const values: FieldValues = { ...stored };
+  const clearedReferences = { ...stored.clearedReferences };
+
+  for (const [field, value] of Object.entries(incoming)) {
+    if (isMapField(field)) {
+      const newerEntries = Object.entries(value as FieldValues).filter(([entryName]) =>
+        isIncomingNewer(getTimestampKey(field, entryName)),
+      );
+      values[field] = { ...(values[field] as FieldValues), ...Object.fromEntries(newerEntries) };
+    } else if (isEditableField(field) && isIncomingNewer(getTimestampKey(field))) {
+      values[field] = value;
+      const clearedIds = incoming.clearedReferences[field];
+      if (clearedIds) clearedReferences[field] = clearedIds;
+      else delete clearedReferences[field];
+    }
+  }
+
+  return {
+    ...(values as Merged),
+    updatedAt: incoming.updatedAt > stored.updatedAt ? incoming.updatedAt : stored.updatedAt,
+    fieldTimestamps: mergeTimestampMaps(stored.fieldTimestamps, incoming.fieldTimestamps),
+    versionVector: mergeTimestampMaps(stored.versionVector, incoming.versionVector),
+    clearedReferences,
+  };
+}
