@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { startTestServer } from '../../test/index.ts';
+
+const server = await startTestServer();
+after(() => server.close());
+
+function refreshTokens({ refreshToken }) {
+  return server.postJson('/auth/refresh', { refreshToken });
+}
+
+test('an access token expires after 15 minutes', async () => {
+  const session = await server.signIn();
+
+  server.clock.offsetMs += 15 * 60_000;
+
+  assert.equal((await session.pullRecords()).statusCode, 401);
+});
+
+test('a refresh token stays valid until its successor is used', async () => {
+  const session = await server.signIn();
+  await refreshTokens(session);
+
+  assert.equal((await refreshTokens(session)).statusCode, 200);
+});
+
+test('a superseded refresh token revokes the session', async () => {
+  const session = await server.signIn();
+  const secondTokens = (await refreshTokens(session)).json();
+  const thirdTokens = (await refreshTokens(secondTokens)).json();
+
+  await refreshTokens(session);
+
+  assert.equal((await refreshTokens(thirdTokens)).statusCode, 401);
+});
+
+test('a refresh token is not accepted as an access token', async () => {
+  const { refreshToken } = await server.signIn();
+
+  const response = await server.app.inject({ url: '/pull', headers: { authorization: `Bearer ${refreshToken}` } });
+
+  assert.equal(response.statusCode, 401);
+});
+
+test('signing out invalidates the access token at once', async () => {
+  const session = await server.signIn();
+
+  await server.postJson('/auth/sign-out', { refreshToken: session.refreshToken });
+
+  assert.equal((await session.pullRecords()).statusCode, 401);
+});

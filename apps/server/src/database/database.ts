@@ -1,0 +1,64 @@
+import { type Generated, Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+
+interface AuthTables {
+  owners: { id: Generated<string>; email_hash: string };
+  sign_in_challenges: {
+    id: string;
+    email_hash: string;
+    code_hash: string;
+    expires_at: Date;
+    attempt_count: Generated<number>;
+  };
+  auth_sessions: {
+    id: Generated<string>;
+    owner_id: string;
+    device_name: string | null;
+    used_generation: Generated<number>;
+    last_used_at: Date;
+  };
+  server_values: { key: string; value: string };
+}
+
+export interface Database {
+  /** Pull and push use the pool directly, because Kysely cannot prepare named statements. */
+  pool: pg.Pool;
+  kysely: Kysely<AuthTables>;
+}
+
+/** Throws an error that names DATABASE_URL, the host and the cause when the server does not answer. */
+export async function connectDatabase(databaseUrl: string): Promise<Database> {
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  // A dropped connection emits 'error', which ends the process unless it has a listener. The running query rejects
+  // with the same error, and the pool replaces the connection.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    await pool.end();
+    const { host, port } = new pg.Client(databaseUrl);
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot connect to PostgreSQL at ${host}:${port} (DATABASE_URL): ${message || code}`);
+  }
+  return { pool, kysely: new Kysely({ dialect: new PostgresDialect({ pool }) }) };
+}
+
+export async function runTransaction<Result>(
+  { pool }: Database,
+  runStatements: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await runStatements(client);
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // Closing the connection rolls back, also when the failure left it unable to run ROLLBACK.
+    client.release(true);
+    throw error;
+  }
+}

@@ -1,0 +1,65 @@
+import type { AnyRecord, RecordSource, RecordType, Relation } from '@tracker/domain';
+import { snakeCase } from 'change-case';
+import type pg from 'pg';
+
+import type { RecordTables } from './record-tables.ts';
+
+/** One owner's records, inside a push transaction. Every statement is scoped by `owner_id`. */
+export class OwnerRecords implements RecordSource {
+  private readonly client: pg.PoolClient;
+  private readonly tables: RecordTables;
+  private readonly ownerId: string;
+
+  constructor(client: pg.PoolClient, tables: RecordTables, ownerId: string) {
+    this.client = client;
+    this.tables = tables;
+    this.ownerId = ownerId;
+  }
+
+  /** Serializes this owner's pushes, so that `synced_at` order is commit order. Returns the last `synced_at` in ms. */
+  async lockOwner(): Promise<number> {
+    const { rows } = await this.client.query<{ last_synced_at: Date }>({
+      name: 'lock_owner',
+      text: 'SELECT last_synced_at FROM owners WHERE id = $1 FOR NO KEY UPDATE',
+      values: [this.ownerId],
+    });
+    if (!rows[0]) throw new Error(`owner ${this.ownerId} does not exist`);
+    return rows[0].last_synced_at.getTime();
+  }
+
+  findRecordsByIds(type: RecordType, ids: string[]): Promise<AnyRecord[]> {
+    return this.selectRecords(type, 'id = ANY($2::uuid[])', ids);
+  }
+
+  findReferencingRecords({ type, field, onDelete, isArray }: Relation, targetIds: string[]): Promise<AnyRecord[]> {
+    const conditions = [isArray ? `${snakeCase(field)} && $2::uuid[]` : `${snakeCase(field)} = ANY($2::uuid[])`];
+    if (onDelete === 'clear') conditions.push(`cleared_references -> '${field}' ?| $2::uuid[]::text[]`);
+    return this.selectRecords(type, conditions.join(' OR '), targetIds);
+  }
+
+  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. */
+  async writeRecords(records: AnyRecord[], startTime: number): Promise<void> {
+    let syncedTime = startTime;
+    for (const [type, typeRecords] of Map.groupBy(records, (record) => record.type)) {
+      await this.client.query({
+        name: `upsert_${type}`,
+        text: this.tables[type].upsertStatement,
+        values: [JSON.stringify(typeRecords), new Date(syncedTime)],
+      });
+      syncedTime += typeRecords.length;
+    }
+    await this.client.query({
+      name: 'set_last_synced_at',
+      text: 'UPDATE owners SET last_synced_at = $2 WHERE id = $1',
+      values: [this.ownerId, new Date(syncedTime)],
+    });
+  }
+
+  private async selectRecords(type: RecordType, condition: string, ids: string[]): Promise<AnyRecord[]> {
+    const { rows } = await this.client.query<{ record: AnyRecord }>(
+      `SELECT ${this.tables[type].jsonExpression} AS record FROM ${type} WHERE owner_id = $1 AND (${condition})`,
+      [this.ownerId, ids],
+    );
+    return rows.map((row) => row.record);
+  }
+}

@@ -1,0 +1,2 @@
+export * from './smtp-inbox.ts';
+export * from './test-server.ts';
