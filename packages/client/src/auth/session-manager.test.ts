@@ -1,0 +1,78 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { filter, firstValueFrom } from 'rxjs';
+
+import { createTestClientServices, FakeServer, insertRecord, signIn } from '../../test/index.ts';
+import { createTestSessionManager } from '../../test/test-store.ts';
+import { openSessionManager } from '../index.ts';
+
+async function createSignedInServices() {
+  const services = createTestClientServices();
+  const sessionManager = await openSessionManager(services);
+  await signIn(sessionManager);
+  await sessionManager.close();
+  return services;
+}
+
+test('a restart restores the session', async () => {
+  const sessionManager = await createTestSessionManager(await createSignedInServices());
+
+  assert.equal(sessionManager.state$.value.status, 'signed_in');
+});
+
+test('an unavailable keychain does not sign the user out', async () => {
+  const services = await createSignedInServices();
+  services.keychain.getSecret = () => Promise.reject(new Error('keychain is locked'));
+
+  const sessionManager = await createTestSessionManager(services);
+
+  assert.equal(sessionManager.state$.value.status, 'signed_in');
+});
+
+test('a phone restored from a backup without its tokens starts signed out', async () => {
+  const services = await createSignedInServices();
+  await services.keychain.removeSecret();
+
+  const sessionManager = await createTestSessionManager(services);
+
+  assert.equal(sessionManager.state$.value.status, 'signed_out');
+});
+
+test('tokens that survived an uninstall do not sign the user in', async () => {
+  const { keychain } = await createSignedInServices();
+
+  const sessionManager = await createTestSessionManager({ ...createTestClientServices(), keychain });
+
+  assert.equal(sessionManager.state$.value.status, 'signed_out');
+});
+
+for (const { eraseData, expectedCount } of [
+  { eraseData: false, expectedCount: 1 },
+  { eraseData: true, expectedCount: 0 },
+]) {
+  test(`an offline signOut with eraseData ${eraseData} leaves ${expectedCount} unsynced projects`, async () => {
+    const server = new FakeServer();
+    const sessionManager = await createTestSessionManager(createTestClientServices(server));
+    const { store } = await signIn(sessionManager);
+    server.setReachable(false);
+    await insertRecord(store, 'projects');
+
+    await sessionManager.signOut({ eraseData });
+
+    server.setReachable(true);
+    assert.equal(await (await signIn(sessionManager)).store.countRecords('projects'), expectedCount);
+  });
+}
+
+test('a refused refresh signs the user out', async () => {
+  const server = new FakeServer();
+  const sessionManager = await createTestSessionManager(createTestClientServices(server));
+  const { syncEngine } = await signIn(sessionManager);
+  server.authApi.revokeSessions();
+
+  await syncEngine.syncNow();
+
+  const state = await firstValueFrom(sessionManager.state$.pipe(filter(({ status }) => status === 'signed_out')));
+  assert.equal(state.reason, 'session_expired');
+});

@@ -1,0 +1,81 @@
+import type * as z from 'zod';
+
+const REQUEST_TIMEOUT_MS = 10_000;
+
+export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
+
+export interface HttpRequest {
+  method: 'GET' | 'POST' | 'DELETE';
+  path: string;
+  headers?: Record<string, string>;
+  body?: unknown;
+}
+
+export interface HttpResponse {
+  status: number;
+  headers: Headers;
+  text: string;
+}
+
+export interface HttpClient {
+  /** Resolves with a 2xx response. Rejects with `HttpError` for any other status, or with `NetworkError`. */
+  sendRequest(request: HttpRequest): Promise<HttpResponse>;
+}
+
+/** No usable response arrived. `invalid_response` is what a captive portal produces. */
+export class NetworkError extends Error {
+  override readonly name = 'NetworkError';
+  readonly reason: 'unreachable' | 'timeout' | 'invalid_response';
+
+  constructor(reason: NetworkError['reason'], cause?: unknown) {
+    super(`request failed: ${reason}`, { cause });
+    this.reason = reason;
+  }
+}
+
+export class HttpError extends Error {
+  override readonly name = 'HttpError';
+  readonly response: HttpResponse;
+
+  constructor(response: HttpResponse) {
+    super(`server responded with status ${response.status}`);
+    this.response = response;
+  }
+}
+
+export function hasHttpStatus(error: unknown, ...statuses: number[]): error is HttpError {
+  return error instanceof HttpError && statuses.includes(error.response.status);
+}
+
+export function parseResponseBody<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body {
+  try {
+    return schema.parse(JSON.parse(response.text));
+  } catch (error) {
+    throw new NetworkError('invalid_response', error);
+  }
+}
+
+export function createHttpClient(fetch: Fetch, serverUrl: string): HttpClient {
+  async function fetchResponse({ method, path, headers, body }: HttpRequest): Promise<HttpResponse> {
+    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+    try {
+      const response = await fetch(`${serverUrl}${path}`, {
+        method,
+        signal,
+        headers: body === undefined ? headers : { ...headers, 'Content-Type': 'application/json' },
+        body: JSON.stringify(body),
+      });
+      return { status: response.status, headers: response.headers, text: await response.text() };
+    } catch (error) {
+      throw new NetworkError(signal.aborted ? 'timeout' : 'unreachable', error);
+    }
+  }
+
+  return {
+    async sendRequest(request) {
+      const response = await fetchResponse(request);
+      if (response.status < 200 || response.status > 299) throw new HttpError(response);
+      return response;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type { Issue, IssueKind, Project, Version } from '@tracker/domain';
+import type { Observable } from 'rxjs';
+import sql from 'sql-template-tag';
+
+import type { RecordReader } from '../store/record-reader.ts';
+import type { RecordStore } from '../store/record-store.ts';
+
+export interface IssueDetail {
+  issue: Issue;
+  project: Project | null;
+  kind: IssueKind | null;
+  version: Version | null;
+  stageEnteredAt: string;
+}
+
+async function getStageEnteredAt(reader: RecordReader, issue: Issue): Promise<string> {
+  // A "renumbered" entry has the same stage in `from` and `to`.
+  const [row] = await reader.executeSql<{ enteredAt: string | null }>(sql`
+    SELECT max(at) AS enteredAt FROM stage_changes WHERE issue_id = ${issue.id} AND "to" = ${issue.stage} AND "from" IS NOT "to"`);
+  return row?.enteredAt ?? issue.createdAt;
+}
+
+export function observeIssueDetail(store: RecordStore, issueId: string): Observable<IssueDetail | null> {
+  return store.observeQuery(['issues', 'projects', 'issue_kinds', 'versions', 'stage_changes'], async () => {
+    const issue = await store.findRecord('issues', issueId);
+    if (!issue) return null;
+    return {
+      issue,
+      project: await store.findRecord('projects', issue.projectId),
+      kind: await store.findRecord('issue_kinds', issue.kindId),
+      version: await store.findRecord('versions', issue.versionId),
+      stageEnteredAt: await getStageEnteredAt(store, issue),
+    };
+  });
+}

@@ -1,0 +1,88 @@
+import { type Issue, PRIORITIES, type Stage, STAGES } from '@tracker/domain';
+import { type Observable, takeWhile } from 'rxjs';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
+
+import { buildSearchCondition } from '../search/search-entries.ts';
+import type { RecordStore } from '../store/record-store.ts';
+
+/** An absent property does not filter. */
+export interface IssueFilter {
+  state?: 'open' | 'closed';
+  projectId?: string;
+  versionId?: string;
+  kindId?: string;
+  stage?: Stage;
+  searchText?: string;
+}
+
+export interface IssueListItem extends Pick<
+  Issue,
+  'id' | 'projectId' | 'number' | 'title' | 'kindId' | 'priority' | 'stage'
+> {
+  /** Null while the referenced record has not arrived. */
+  projectName: string | null;
+  kindName: string | null;
+}
+
+function buildRankExpression(column: string, orderedValues: readonly string[]): string {
+  return `CASE ${column} ${orderedValues.map((value, index) => `WHEN '${value}' THEN ${index}`).join(' ')} END`;
+}
+
+const PRIORITY_RANK = buildRankExpression('priority', PRIORITIES);
+
+const ORDER_BY_SORT = {
+  updated: 'updated_at DESC',
+  priority: `${PRIORITY_RANK} DESC, updated_at DESC`,
+  number: 'number DESC, updated_at DESC',
+  stage: `${buildRankExpression('stage', STAGES)}, ${PRIORITY_RANK} DESC, number`,
+};
+
+export type IssueSort = keyof typeof ORDER_BY_SORT;
+
+function buildFilterCondition({ state, projectId, versionId, kindId, stage, searchText = '' }: IssueFilter): Sql {
+  const conditions = [buildSearchCondition('issues', searchText)];
+  if (state) conditions.push(state === 'open' ? sql`stage <> 'closed'` : sql`stage = 'closed'`);
+  if (projectId) conditions.push(sql`project_id = ${projectId}`);
+  if (versionId) conditions.push(sql`version_id = ${versionId}`);
+  if (kindId) conditions.push(sql`kind_id = ${kindId}`);
+  if (stage) conditions.push(sql`stage = ${stage}`);
+
+  const includesArchivedProjects = projectId || versionId || searchText.trim();
+  if (!includesArchivedProjects) conditions.push(sql`project_id NOT IN (SELECT id FROM projects WHERE archived)`);
+  return join(conditions, ' AND ');
+}
+
+export function observeIssueList(
+  store: RecordStore,
+  filter: IssueFilter,
+  sort: IssueSort,
+  limit: number,
+): Observable<IssueListItem[]> {
+  const orderBy = raw(ORDER_BY_SORT[sort]);
+  // The inner query selects the page from an index, so that JSON is read for the page's rows only.
+  const query = sql`
+    WITH page AS (SELECT row_id FROM issues WHERE ${buildFilterCondition(filter)} ORDER BY ${orderBy} LIMIT ${limit})
+    SELECT id, project_id AS projectId, number, title, kind_id AS kindId, priority, stage,
+      (SELECT name FROM projects WHERE id = issues.project_id) AS projectName,
+      (SELECT name FROM issue_kinds WHERE id = issues.kind_id) AS kindName
+    FROM page CROSS JOIN issues USING (row_id) ORDER BY ${orderBy}`;
+  return store.observeQuery(['issues', 'projects', 'issue_kinds'], () => store.executeSql<IssueListItem>(query));
+}
+
+export function observeIssueCount(store: RecordStore, filter: IssueFilter): Observable<number> {
+  return store.observeQuery(['issues', 'projects'], () =>
+    store.countRecords('issues', sql`WHERE ${buildFilterCondition(filter)}`),
+  );
+}
+
+/** The default project of a new issue: the unarchived one that was worked on last. Completes once there is one. */
+export function observeLastUsedProjectId(store: RecordStore): Observable<string | null> {
+  return store
+    .observeQuery(['projects'], async () => {
+      const [project] = await store.executeSql<{ id: string }>(sql`
+      SELECT id FROM projects WHERE NOT archived
+      ORDER BY coalesce((SELECT max(updated_at) FROM issues WHERE project_id = projects.id), created_at) DESC LIMIT 1`);
+      return project?.id ?? null;
+    })
+    .pipe(takeWhile((projectId) => projectId === null, true));
+}

@@ -1,0 +1,2 @@
+export * from './project-commands.ts';
+export * from './project-queries.ts';

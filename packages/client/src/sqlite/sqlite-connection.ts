@@ -1,0 +1,97 @@
+import { Mutex } from 'async-mutex';
+import sql, { type Sql } from 'sql-template-tag';
+
+import type { SqliteDatabase, SqliteDriver, SqlValue } from './sqlite-driver.ts';
+
+export interface SqlExecutor {
+  executeSql<Row>(query: Sql): Promise<Row[]>;
+}
+
+export interface SqlTransaction extends SqlExecutor {
+  executeScript(script: string): Promise<void>;
+  /** Runs `listener` after the commit and before the next statement on the connection. */
+  addCommitListener(listener: () => void): void;
+}
+
+/** The right side of `IN`. It binds one parameter, so the list has no length limit. */
+export function createSqlList(values: readonly (string | number)[]): Sql {
+  return sql`(SELECT value FROM json_each(${JSON.stringify(values)}))`;
+}
+
+/** Runs one statement or transaction at a time, so that no reader sees an uncommitted write. */
+export class SqliteConnection implements SqlExecutor {
+  private readonly database: SqliteDatabase;
+  private readonly mutex = new Mutex();
+
+  constructor(database: SqliteDatabase) {
+    this.database = database;
+  }
+
+  executeSql<Row>(query: Sql): Promise<Row[]> {
+    return this.mutex.runExclusive(() => this.executeUnlocked<Row>(query));
+  }
+
+  /** `runStatements` must use `transaction`. Awaiting this connection inside it would deadlock. */
+  runTransaction<Result>(runStatements: (transaction: SqlTransaction) => Promise<Result>): Promise<Result> {
+    const commitListeners: (() => void)[] = [];
+    const transaction: SqlTransaction = {
+      executeSql: (query) => this.executeUnlocked(query),
+      executeScript: (script) => this.database.executeScript(script),
+      addCommitListener: (listener) => commitListeners.push(listener),
+    };
+
+    return this.mutex.runExclusive(async () => {
+      let result: Result;
+      try {
+        await this.database.executeScript('BEGIN IMMEDIATE');
+        result = await runStatements(transaction);
+        await this.database.executeScript('COMMIT');
+      } catch (error) {
+        // After some errors, such as a full disk, SQLite has rolled back already and refuses a second ROLLBACK.
+        await this.database.executeScript('ROLLBACK').catch(() => {});
+        throw error;
+      }
+      for (const listener of commitListeners) listener();
+      return result;
+    });
+  }
+
+  close(): Promise<void> {
+    return this.mutex.runExclusive(() => this.database.close());
+  }
+
+  private executeUnlocked<Row>(query: Sql): Promise<Row[]> {
+    return this.database.executeStatement(query.sql, query.values as SqlValue[]);
+  }
+}
+
+async function applyMigrations(transaction: SqlTransaction, migrations: readonly string[]): Promise<void> {
+  const [row] = await transaction.executeSql<{ user_version: number }>(sql`PRAGMA user_version`);
+  const formatVersion = row?.user_version ?? 0;
+  if (formatVersion > migrations.length) {
+    throw new Error(`database format ${formatVersion} is newer than the supported format ${migrations.length}`);
+  }
+  if (formatVersion === migrations.length) return;
+
+  for (const script of migrations.slice(formatVersion)) await transaction.executeScript(script);
+  await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
+}
+
+/** Opens the database and runs the `migrations` that it has not had. `user_version` holds their count. */
+export async function openSqliteConnection(
+  driver: SqliteDriver,
+  fileName: string,
+  migrations: readonly string[],
+): Promise<SqliteConnection> {
+  const database = await driver.openDatabase(fileName);
+  const connection = new SqliteConnection(database);
+  try {
+    // FULL makes each commit durable across a power loss. WAL's usual NORMAL does not.
+    await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
+    await connection.runTransaction((transaction) => applyMigrations(transaction, migrations));
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+  return connection;
+}

@@ -1,0 +1,65 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { createSeedRecords, SETTINGS_ID } from '@tracker/domain';
+import { createRxDatabase, defaultConflictHandler, randomToken, type RxCollection } from 'rxdb/plugins/core';
+
+import type { ClientServices } from '../client-services.ts';
+import { writeSearchEntries } from '../search/search-entries.ts';
+import { openSqliteConnection, type SqliteConnection } from '../sqlite/sqlite-connection.ts';
+import { createSqliteRxStorage, type SqliteStorageOptions } from '../sqlite/sqlite-rx-storage.ts';
+import { buildViewsScript, MIGRATIONS } from './database-schema.ts';
+import { isSameSyncedDocument, RECORD_DOCUMENT_SCHEMA, type RecordDocument } from './record-document.ts';
+import { RecordStore } from './record-store.ts';
+import { loadServerClock } from './server-clock.ts';
+
+export function computeSha256(text: string): string {
+  return bytesToHex(sha256(utf8ToBytes(text)));
+}
+
+const STORAGE_OPTIONS: SqliteStorageOptions<RecordDocument> = {
+  writeDerivedRows(transaction, documents) {
+    const records = documents.map((document) => document.record);
+    return writeSearchEntries(transaction, records);
+  },
+};
+
+async function openRecordCollection(connection: SqliteConnection): Promise<RxCollection<RecordDocument>> {
+  const database = await createRxDatabase({
+    // RxDB refuses two open databases of one name. The storage ignores the name, since `connection` selects the file.
+    name: `tracker-${randomToken()}`,
+    storage: createSqliteRxStorage(connection),
+    multiInstance: false,
+    // RxDB's default needs `crypto.subtle`, which Hermes lacks. Without attachments the input is always a string.
+    hashFunction: async (input) => computeSha256(input as string),
+  });
+  const { records } = await database.addCollections({
+    records: {
+      schema: RECORD_DOCUMENT_SCHEMA,
+      conflictHandler: { ...defaultConflictHandler, isEqual: isSameSyncedDocument },
+      instanceCreationOptions: STORAGE_OPTIONS,
+    },
+  });
+  return records;
+}
+
+export async function openRecordStore(
+  { sqlite, clock, getRandomBytes }: Pick<ClientServices, 'sqlite' | 'clock' | 'getRandomBytes'>,
+  { fileName, ownerId, deviceId }: { fileName: string; ownerId: string; deviceId: string },
+): Promise<RecordStore> {
+  const connection = await openSqliteConnection(sqlite, fileName, MIGRATIONS);
+  await connection.runTransaction((transaction) => transaction.executeScript(buildViewsScript()));
+
+  const store = new RecordStore({
+    connection,
+    collection: await openRecordCollection(connection),
+    clock: await loadServerClock(connection, clock),
+    ownerId,
+    deviceId,
+    getRandomBytes,
+  });
+  await store.runTransaction(async (transaction) => {
+    if (await transaction.findRecord('settings', SETTINGS_ID)) return;
+    for (const record of createSeedRecords(ownerId)) transaction.putRecord(record);
+  });
+  return store;
+}

@@ -1,0 +1,123 @@
+import {
+  type AnyRecord,
+  deriveCascades,
+  editRecord,
+  type FieldValues,
+  getFieldValue,
+  type NewFields,
+  RECORD_SCHEMAS,
+  type RecordMetadata,
+  type RecordOf,
+  type RecordType,
+} from '@tracker/domain';
+import { type BulkWriteRow, createRevision, now, type RxDocumentData } from 'rxdb/plugins/core';
+import type { Sql } from 'sql-template-tag';
+
+import type { SqlTransaction } from '../sqlite/sqlite-connection.ts';
+import type { SqliteStorageInstance } from '../sqlite/sqlite-rx-storage.ts';
+import type { RecordDocument } from './record-document.ts';
+import { RecordReader } from './record-reader.ts';
+
+interface TransactionContext {
+  storage: SqliteStorageInstance<RecordDocument>;
+  ownerId: string;
+  deviceId: string;
+  timestamp: string;
+  createId(): string;
+}
+
+type MetadataOverrides = Partial<Pick<RecordMetadata, 'id' | 'createdAt' | 'updatedAt'>>;
+
+/** Returns the normalized `changes`. Fields that only a newer app knows are left out of the validation. */
+function parseChanges<Edited extends AnyRecord>(record: Edited, changes: Partial<Edited>): Partial<Edited> {
+  const schema = RECORD_SCHEMAS[record.type];
+  const knownEntries = Object.entries(record).filter(([field]) => field in schema.shape);
+  const changedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
+  const parsedRecord: FieldValues = schema.parse(Object.fromEntries([...knownEntries, ...changedEntries]));
+  return Object.fromEntries(
+    changedEntries.map(([field]) => [field, getFieldValue(parsedRecord, field)]),
+  ) as Partial<Edited>;
+}
+
+/** Writes are validated at once and buffered. The next read, or the commit, stores them with their cascades. */
+export class RecordTransaction extends RecordReader {
+  readonly timestamp: string;
+  private readonly context: TransactionContext;
+  private readonly sqlTransaction: SqlTransaction;
+  private readonly bufferedRecords = new Map<string, AnyRecord>();
+  private lastFlush = Promise.resolve();
+
+  constructor(sqlTransaction: SqlTransaction, context: TransactionContext) {
+    super(sqlTransaction);
+    this.sqlTransaction = sqlTransaction;
+    this.context = context;
+    this.timestamp = context.timestamp;
+  }
+
+  override async executeSql<Row>(query: Sql): Promise<Row[]> {
+    await this.flushWrites();
+    return this.sqlTransaction.executeSql(query);
+  }
+
+  insertRecord<Type extends RecordType>(type: Type, fields: NewFields<Type> & MetadataOverrides): RecordOf<Type> {
+    const { ownerId, timestamp, createId } = this.context;
+    const metadata = { type, id: fields.id ?? createId(), ownerId, createdAt: timestamp, updatedAt: timestamp };
+    return this.putRecord(RECORD_SCHEMAS[type].parse({ ...metadata, ...fields }) as RecordOf<Type>);
+  }
+
+  /** `record` must be its latest state in this transaction. Returns the new state. */
+  updateRecord<Edited extends AnyRecord>(record: Edited, changes: Partial<NoInfer<Edited>>): Edited {
+    const editedRecord = editRecord(record, parseChanges(record, changes), this.context);
+    return editedRecord === record ? record : this.putRecord(editedRecord);
+  }
+
+  deleteRecord(record: AnyRecord): void {
+    this.updateRecord(record, { deleted: true, deletionRootId: record.id });
+  }
+
+  /** Stores a whole record as it is, without validation or new field timestamps. */
+  putRecord<Stored extends AnyRecord>(record: Stored): Stored {
+    this.bufferedRecords.set(record.id, record);
+    return record;
+  }
+
+  flushWrites(): Promise<void> {
+    const records = [...this.bufferedRecords.values()];
+    this.bufferedRecords.clear();
+    // Chained, so that concurrent reads all wait for the write.
+    if (records.length > 0) this.lastFlush = this.lastFlush.then(() => this.writeRecords(records));
+    return this.lastFlush;
+  }
+
+  private async writeRecords(records: AnyRecord[]): Promise<void> {
+    const storedDocuments = await this.readDocuments(records);
+    const directChanges = records.map((record) => ({ previous: storedDocuments.get(record.id)?.record, record }));
+    const changes = await deriveCascades(new RecordReader(this.sqlTransaction), directChanges);
+
+    const changedRecords = changes.map((change) => change.record);
+    const previousDocuments = await this.readDocuments(changedRecords);
+    const rows = changedRecords.map((record) => this.createWriteRow(record, previousDocuments.get(record.id)));
+    // The transaction holds the connection, so no replication write can conflict with these rows.
+    await this.context.storage.writeRows(this.sqlTransaction, rows, 'command');
+  }
+
+  private readDocuments(records: AnyRecord[]): Promise<Map<string, RxDocumentData<RecordDocument>>> {
+    const ids = records.map((record) => record.id);
+    return this.context.storage.readDocumentsById(this.sqlTransaction, ids);
+  }
+
+  private createWriteRow(record: AnyRecord, previous?: RxDocumentData<RecordDocument>): BulkWriteRow<RecordDocument> {
+    return {
+      previous,
+      document: {
+        id: record.id,
+        syncState: 'pending',
+        record,
+        _deleted: false,
+        _attachments: {},
+        _meta: { lwt: now() },
+        _rev: createRevision('command', previous),
+      },
+    };
+  }
+}

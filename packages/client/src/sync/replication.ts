@@ -1,0 +1,135 @@
+import type { AnyRecord, Checkpoint } from '@tracker/domain';
+import { Mutex } from 'async-mutex';
+import type { ReplicationPullHandlerResult, RxReplicationWriteToMasterRow, WithDeleted } from 'rxdb/plugins/core';
+import { replicateRxCollection, type RxReplicationState } from 'rxdb/plugins/replication';
+import { firstValueFrom, from, race, Subject } from 'rxjs';
+
+import { isSameSyncedDocument, type RecordDocument } from '../store/record-document.ts';
+import type { RecordStore } from '../store/record-store.ts';
+import type { SyncApi } from './sync-api.ts';
+import { countUnsyncedRecords } from './sync-queries.ts';
+
+type PushRow = RxReplicationWriteToMasterRow<RecordDocument>;
+
+function createSyncedDocument(record: AnyRecord): WithDeleted<RecordDocument> {
+  return { id: record.id, syncState: 'synced', record, _deleted: false };
+}
+
+/**
+ * RxDB offers every resolved conflict for push again; those equal their known server state and are skipped. A synced
+ * document that differs from it lost its metadata to a kill, and pushing it fetches what a pull would now drop.
+ */
+function isPushRequired({ newDocumentState, assumedMasterState }: PushRow): boolean {
+  if (newDocumentState.syncState === 'rejected') return false;
+  return !assumedMasterState || !isSameSyncedDocument(newDocumentState, assumedMasterState);
+}
+
+/**
+ * One live RxDB replication. It cancels itself at the first error, because RxDB would otherwise skip the failed page
+ * for good and retry without backoff. The sync engine then creates a new one.
+ */
+export class Replication {
+  private readonly store: RecordStore;
+  private readonly api: SyncApi;
+  private readonly state: RxReplicationState<RecordDocument, Checkpoint>;
+  private readonly requestMutex = new Mutex();
+  /** Emits no values. Errors with the first failure, also for later subscribers. */
+  private readonly failure$ = new Subject<never>();
+  private cancellation: Promise<void> | null = null;
+  private startedPullCount = 0;
+  /** The ordinal of the latest pull request that reached the end of the server's changes. */
+  private lastFinalPullNumber = 0;
+
+  constructor(store: RecordStore, api: SyncApi, batchSize: number) {
+    this.store = store;
+    this.api = api;
+    this.state = replicateRxCollection<RecordDocument, Checkpoint>({
+      replicationIdentifier: 'server',
+      collection: store.collection,
+      live: true,
+      retryTime: 0,
+      // That option calls `pause()`, which marks an unsent record as pushed.
+      toggleOnDocumentVisible: false,
+      pull: { batchSize, handler: (checkpoint, limit) => this.runHandler(() => this.pullPage(checkpoint, limit)) },
+      push: {
+        batchSize,
+        handler: (rows) => this.runHandler(() => this.pushRows(rows)),
+        // Lets a pulled record's metadata be written before the push checkpoint passes that record. After a kill
+        // between the two in the other order, the record would never update again.
+        waitBeforePersist: () => new Promise((resolve) => setTimeout(resolve, 0)),
+      },
+    });
+    this.state.error$.subscribe((error) => void this.cancel(error));
+  }
+
+  /** Resolves when nothing is pending and a pull that began after this call has reached the end. */
+  async waitUntilInSync(): Promise<void> {
+    const requiredPullNumber = this.startedPullCount + 1;
+    do {
+      // RxDB does not poll.
+      this.state.reSync();
+      await this.waitUntilIdle();
+    } while (this.lastFinalPullNumber < requiredPullNumber || (await this.hasPendingRecords()));
+    // The final page may have arrived without being stored yet.
+    await this.waitUntilIdle();
+  }
+
+  isCancelled(): boolean {
+    return this.cancellation !== null;
+  }
+
+  cancel(reason: unknown = new Error('replication was cancelled')): Promise<void> {
+    this.failure$.error(reason);
+    // RxDB's `cancel()` rejects after a failed checkpoint write, by which point it has stopped the replication.
+    this.cancellation ??= this.state.cancel().catch(() => {});
+    return this.cancellation;
+  }
+
+  private async waitUntilIdle(): Promise<void> {
+    // A failed checkpoint write never reaches `error$`; it rejects `awaitInSync` instead.
+    const idle$ = from(this.state.awaitInSync().catch((error) => this.cancel(error)));
+    await firstValueFrom(race(this.failure$, idle$));
+  }
+
+  private async hasPendingRecords(): Promise<boolean> {
+    const { pendingCount } = await countUnsyncedRecords(this.store);
+    return pendingCount > 0;
+  }
+
+  /** Without the mutex push batches go out concurrently, and without the idle wait pulled pages pile up in memory. */
+  private async runHandler<Result>(handler: () => Promise<Result>): Promise<Result> {
+    try {
+      return await this.requestMutex.runExclusive(async () => {
+        await this.store.collection.database.requestIdlePromise();
+        if (this.isCancelled()) throw new Error('replication was cancelled');
+        return handler();
+      });
+    } catch (error) {
+      void this.cancel(error);
+      // Never settles. After a rejection RxDB would call the handler again if its `cancel()` has failed.
+      return new Promise(() => {});
+    }
+  }
+
+  private async pullPage(
+    checkpoint: Checkpoint | undefined,
+    limit: number,
+  ): Promise<ReplicationPullHandlerResult<RecordDocument, Checkpoint>> {
+    // RxDB drops a pulled record whose local copy is unacknowledged, and still advances the checkpoint.
+    if (await this.hasPendingRecords()) return { documents: [], checkpoint };
+
+    const pullNumber = ++this.startedPullCount;
+    const page = await this.api.pullRecords(checkpoint, limit);
+    if (page.records.length < limit) this.lastFinalPullNumber = pullNumber;
+    return { documents: page.records.map(createSyncedDocument), checkpoint: page.checkpoint };
+  }
+
+  /** Returns every pushed row as a conflict, which makes RxDB store the server's result as `synced`. */
+  private async pushRows(rows: PushRow[]): Promise<WithDeleted<RecordDocument>[]> {
+    const records = rows.filter(isPushRequired).map((row) => row.newDocumentState.record);
+    if (records.length === 0) return [];
+
+    const conflicts = new Map((await this.api.pushRecords(records)).map((record) => [record.id, record]));
+    return records.map((record) => createSyncedDocument(conflicts.get(record.id) ?? record));
+  }
+}

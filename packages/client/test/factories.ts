@@ -1,0 +1,26 @@
+import type { NewFields, RecordOf, RecordType } from '@tracker/domain';
+import { REQUIRED_FIELDS } from '@tracker/domain/test';
+
+import { getNextIssueNumber, type RecordStore } from '../src/index.ts';
+
+/** Inserts a valid record without running any command's rules. */
+export function insertRecord<Type extends RecordType>(
+  store: RecordStore,
+  type: Type,
+  overrides: Partial<RecordOf<Type>> = {},
+) {
+  const fields: object = { ...REQUIRED_FIELDS[type], ...overrides };
+  return store.runTransaction((transaction) => transaction.insertRecord(type, fields as NewFields<Type>));
+}
+
+/** Inserts an issue with the next number, and a project for it unless `overrides` names one. */
+export async function insertIssue(store: RecordStore, overrides: Partial<RecordOf<'issues'>> = {}) {
+  const projectId = overrides.projectId ?? (await insertRecord(store, 'projects')).id;
+  return insertRecord(store, 'issues', { projectId, number: await getNextIssueNumber(store, projectId), ...overrides });
+}
+
+/** Inserts a version, and a project for it unless `overrides` names one. */
+export async function insertVersion(store: RecordStore, overrides: Partial<RecordOf<'versions'>> = {}) {
+  const projectId = overrides.projectId ?? (await insertRecord(store, 'projects')).id;
+  return insertRecord(store, 'versions', { projectId, ...overrides });
+}

@@ -1,0 +1,64 @@
+import { type AnyRecord, mergeRecords } from '@tracker/domain';
+
+import type { Fetch } from '../src/index.ts';
+import { FakeAuthApi } from './fake-auth-api.ts';
+
+export { VALID_CODE } from './fake-auth-api.ts';
+
+/**
+ * An in-memory `/pull` and `/push` for client and screen tests. It merges records but derives nothing; tests of the
+ * sync rules use the real server.
+ */
+export class FakeServer {
+  readonly authApi = new FakeAuthApi();
+  readonly requestUrls: string[] = [];
+  /** By owner, every stored state in write order. The checkpoint is a position in this list. */
+  private readonly changeLogs = new Map<string, AnyRecord[]>();
+
+  readonly fetch: Fetch = async (url, { headers, body }) => {
+    this.requestUrls.push(url);
+    if (!this.authApi.isReachable) throw new TypeError('Network request failed');
+
+    const accessToken = new Headers(headers).get('Authorization')?.replace('Bearer ', '') ?? '';
+    if (!this.authApi.validAccessTokens.has(accessToken)) return new Response('{}', { status: 401 });
+
+    const changeLog = this.getChangeLog(this.authApi.getOwnerId(accessToken));
+    const { pathname, searchParams } = new URL(url);
+    const result =
+      pathname === '/push' ? this.applyPush(changeLog, String(body)) : this.getPage(changeLog, searchParams);
+    return new Response(JSON.stringify(result));
+  };
+
+  setReachable(isReachable: boolean) {
+    this.authApi.isReachable = isReachable;
+  }
+
+  getChangeLog(ownerId: string) {
+    const changeLog = this.changeLogs.get(ownerId) ?? [];
+    this.changeLogs.set(ownerId, changeLog);
+    return changeLog;
+  }
+
+  private applyPush(changeLog: AnyRecord[], body: string) {
+    const rows: { newDocumentState: AnyRecord }[] = JSON.parse(body);
+    return rows.map(({ newDocumentState: incoming }) => {
+      const stored = changeLog.findLast((record) => record.id === incoming.id);
+      const merged = stored ? mergeRecords(stored, incoming) : incoming;
+      changeLog.push(merged);
+      return merged;
+    });
+  }
+
+  private getPage(changeLog: AnyRecord[], query: URLSearchParams) {
+    const latestEntries = new Map(changeLog.map((record, index) => [record.id, { record, position: index + 1 }]));
+    const entries = [...latestEntries.values()]
+      .filter(({ position }) => position > Number(query.get('since')))
+      .sort((left, right) => left.position - right.position)
+      .slice(0, Number(query.get('limit')));
+    const lastEntry = entries.at(-1);
+    return {
+      documents: entries.map(({ record }) => record),
+      checkpoint: lastEntry ? { updatedAt: String(lastEntry.position), id: lastEntry.record.id } : null,
+    };
+  }
+}

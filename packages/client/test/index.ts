@@ -1,0 +1,4 @@
+export * from './factories.ts';
+export * from './fake-server.ts';
+export * from './node-sqlite-driver.ts';
+export * from './test-services.ts';
