@@ -1,0 +1,36 @@
+import { createHttpAuthApi } from '@tracker/client';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from './src/app.tsx';
+import { showAlert } from './src/native/alerts.ts';
+import { isForeground$ } from './src/native/app-state.ts';
+import { getDeviceName, getServerUrl } from './src/native/build-config.ts';
+import { isOnline$ } from './src/native/connectivity.ts';
+import { DatePicker } from './src/native/date-picker.tsx';
+import { playHaptic } from './src/native/haptics.ts';
+import { keychain } from './src/native/keychain.ts';
+import { ButtonMenu, RowMenu } from './src/native/menus.tsx';
+import { getRandomBytes } from './src/native/random-bytes.ts';
+import { sqliteDriver } from './src/native/sqlite-driver.ts';
+import type { Services } from './src/services.ts';
+
+const services: Services = {
+  sqlite: sqliteDriver,
+  keychain,
+  clock: { getTime: Date.now },
+  fetch: (url, init) => fetch(url, init),
+  createAuthApi: createHttpAuthApi,
+  getRandomBytes,
+  isOnline$,
+  isForeground$,
+  serverUrl: getServerUrl(),
+  deviceName: getDeviceName(),
+  showAlert,
+  playHaptic,
+  ButtonMenu,
+  RowMenu,
+  DatePicker,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,86 @@
+import { type IssueFilter, observeIssueKinds, observeVersionChoices } from '@tracker/client';
+import { STAGES } from '@tracker/domain';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { useFeature } from '../../data/settings-context.ts';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import type { Option } from '../../ui/option-sheet.tsx';
+import { FilterPill } from '../../ui/pill.tsx';
+import { SCREEN_MARGIN } from '../../ui/theme.ts';
+import { useProjectOptions } from '../projects/use-project-options.ts';
+import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
+import { getKindIcon } from './issue-styles.ts';
+
+const STATE_OPTIONS: Option<'open' | 'closed'>[] = [
+  { value: 'open', label: 'Open' },
+  { value: 'closed', label: 'Closed' },
+];
+
+export function IssueFilterBar({
+  filter,
+  onChange,
+}: {
+  filter: IssueFilter;
+  onChange(changes: IssueFilter): void;
+}): ReactNode {
+  const hasVersions = useFeature('versions');
+  const getStageName = useStageNames();
+  const projectOptions = useProjectOptions(filter.projectId);
+  const kinds = useLiveQuery(observeIssueKinds) ?? [];
+  const versions = useLiveQuery(observeVersionChoices, filter.projectId ?? null) ?? [];
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.pills}
+    >
+      <FilterPill
+        title="Status"
+        anyLabel="Open and closed"
+        options={STATE_OPTIONS}
+        value={filter.state}
+        onChange={(state) => onChange({ state })}
+      />
+      <FilterPill
+        title="Project"
+        anyLabel="All projects"
+        options={projectOptions}
+        value={filter.projectId}
+        onChange={(projectId) => onChange({ projectId, versionId: undefined })}
+      />
+      <FilterPill
+        title="Kind"
+        anyLabel="All kinds"
+        options={kinds.map((kind) => ({ value: kind.id, label: kind.name, icon: getKindIcon(kind.id) }))}
+        value={filter.kindId}
+        onChange={(kindId) => onChange({ kindId })}
+      />
+      <FilterPill
+        title="Stage"
+        anyLabel="All stages"
+        options={STAGES.map((stage) => ({ value: stage, label: getStageName(stage), icon: STAGE_STYLES[stage].icon }))}
+        value={filter.stage}
+        // A stage implies its state, and the opposite state would match nothing.
+        onChange={(stage) => onChange(stage ? { stage, state: stage === 'closed' ? 'closed' : 'open' } : { stage })}
+      />
+      {hasVersions && (
+        <FilterPill
+          title="Version"
+          anyLabel="All versions"
+          options={versions.map(({ id, label, projectName }) => ({ value: id, label, description: projectName }))}
+          value={filter.versionId}
+          onChange={(versionId) => onChange({ versionId })}
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { marginHorizontal: -SCREEN_MARGIN, marginVertical: 4 },
+  pills: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
+});

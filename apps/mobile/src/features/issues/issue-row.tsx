@@ -1,0 +1,86 @@
+import type { IssueListItem } from '@tracker/client';
+import { getAdjacentStages } from '@tracker/domain';
+import isEqual from 'fast-deep-equal';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { ActionableRow, type RowAction } from '../../ui/actionable-row.tsx';
+import { AppText } from '../../ui/app-text.tsx';
+import { joinDetails } from '../../ui/format.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { StageChip } from '../stages/stage-chip.tsx';
+import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
+import { useStageActions } from '../stages/use-stage-actions.ts';
+import { getKindIcon, PRIORITY_STYLES } from './issue-styles.ts';
+
+function useIssueActions(issue: IssueListItem): RowAction[] {
+  const navigation = useAppNavigation();
+  const getStageName = useStageNames();
+  const getDeletion = useRecordDeletion('issues');
+  const { moveToStage, reopenIssue } = useStageActions(issue);
+  const { nextStage } = getAdjacentStages(issue.stage);
+
+  return [
+    nextStage
+      ? {
+          label: `Move to ${getStageName(nextStage)}`,
+          icon: STAGE_STYLES[nextStage].icon,
+          onSelect: () => moveToStage(nextStage),
+        }
+      : { label: 'Reopen', icon: RotateCcw, onSelect: reopenIssue },
+    { label: 'Edit', icon: Pencil, onSelect: () => navigation.navigate('IssueEdit', { issueId: issue.id }) },
+    getDeletion(issue.id, issue.title).action,
+  ];
+}
+
+interface IssueRowProps {
+  issue: IssueListItem;
+  /** A to-do list is grouped by stage within one project, so its rows show neither. */
+  variant: 'list' | 'todo';
+}
+
+export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const getStageName = useStageNames();
+  const actions = useIssueActions(issue);
+  const priority = PRIORITY_STYLES[issue.priority];
+  const reference =
+    variant === 'list' && issue.projectName ? `${issue.projectName} #${issue.number}` : `#${issue.number}`;
+  const subtitle = joinDetails(reference, issue.kindName);
+
+  return (
+    <ActionableRow
+      label={`${issue.title}, ${subtitle}, ${getStageName(issue.stage)}, ${priority.label} priority`}
+      actions={actions}
+      onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
+      style={styles.row}
+    >
+      <Icon source={getKindIcon(issue.kindId)} />
+      <View style={styles.content}>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" numberOfLines={3}>
+            {issue.title}
+          </AppText>
+          {issue.priority !== 'normal' && <Icon source={priority.icon} color={priority.color} />}
+        </View>
+        <View style={styles.detailLine}>
+          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+          {variant === 'list' && <StageChip stage={issue.stage} />}
+        </View>
+      </View>
+    </ActionableRow>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
+  content: { flex: 1, gap: 4 },
+  titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
+  detailLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+});

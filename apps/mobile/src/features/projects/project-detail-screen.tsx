@@ -1,0 +1,86 @@
+import { updateProject } from '@tracker/client';
+import type { Project } from '@tracker/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStore } from '../../data/session-context.ts';
+import { useFeature } from '../../data/settings-context.ts';
+import { useRecord } from '../../data/use-record.ts';
+import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
+import { AppText } from '../../ui/app-text.tsx';
+import { Chip, ChipGroup } from '../../ui/chip.tsx';
+import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { LoadingState } from '../../ui/status-views.tsx';
+import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { ProjectIssuesRow } from '../issues/project-issues-row.tsx';
+import { MissingRecord } from '../records/missing-record.tsx';
+import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
+import { VersionsSection } from '../versions/versions-section.tsx';
+
+function ProjectHeader({ project }: { project: Project }): ReactNode {
+  const navigation = useAppNavigation();
+  const store = useStore();
+  const runWrite = useWriteRunner();
+  const getDeletion = useRecordDeletion('projects');
+  return (
+    <ScreenHeader title="">
+      <IconButton
+        icon={Pencil}
+        label="Edit project"
+        onPress={() => navigation.navigate('ProjectEdit', { projectId: project.id })}
+      />
+      <MenuButton
+        icon={Ellipsis}
+        label="Project actions"
+        items={[
+          {
+            label: project.archived ? 'Unarchive' : 'Archive',
+            onSelect: () => runWrite(() => updateProject(store, project.id, { archived: !project.archived })),
+          },
+          getDeletion(project.id, project.name).action,
+        ]}
+      />
+    </ScreenHeader>
+  );
+}
+
+export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
+  const { projectId } = route.params;
+  const project = useRecord('projects', projectId);
+  const hasVersions = useFeature('versions');
+  useCloseOnDeletion(projectId);
+
+  if (project === undefined) return <LoadingState />;
+  if (project === null) return <MissingRecord type="projects" />;
+  return (
+    <Screen>
+      <ProjectHeader project={project} />
+      <View style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {project.name}
+        </AppText>
+        {project.description !== '' && (
+          <AppText color="textSecondary" selectable>
+            {project.description}
+          </AppText>
+        )}
+        {project.archived && (
+          <ChipGroup>
+            <Chip label="Archived" icon={Archive} />
+          </ChipGroup>
+        )}
+      </View>
+      <ProjectIssuesRow projectId={projectId} />
+      {hasVersions && <VersionsSection projectId={projectId} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 4 },
+});

@@ -1,0 +1,21 @@
+import type { RecordOf, RecordType } from '@tracker/domain';
+import type { ReactNode } from 'react';
+
+import { useInitialRecord } from '../../data/use-record.ts';
+import { LoadingState } from '../../ui/status-views.tsx';
+import { MissingRecord } from './missing-record.tsx';
+
+interface EditorLoaderProps<Type extends RecordType> {
+  type: Type;
+  /** Undefined when the editor creates a record. */
+  id: string | undefined;
+  renderForm(record: RecordOf<Type> | null): ReactNode;
+}
+
+/** Loads the record that an editor starts from. */
+export function EditorLoader<Type extends RecordType>({ type, id, renderForm }: EditorLoaderProps<Type>): ReactNode {
+  const record = useInitialRecord(type, id ?? null);
+  if (id === undefined) return renderForm(null);
+  if (record === undefined) return <LoadingState />;
+  return record ? renderForm(record) : <MissingRecord type={type} />;
+}

@@ -1,0 +1,52 @@
+import { changeIssueStage, reopenIssue, setAllowStageSkip } from '@tracker/client';
+import { findStageViolation, type Issue, type Stage } from '@tracker/domain';
+
+import { useStore } from '../../data/session-context.ts';
+import { useSettings } from '../../data/settings-context.ts';
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { useServices } from '../../ui/services-context.ts';
+import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { useStageNames } from './stage-styles.ts';
+
+interface StageActions {
+  /** Explains a blocked skip, and asks for the resolution when `stage` is closed. */
+  moveToStage(stage: Stage): Promise<void>;
+  reopenIssue(): Promise<void>;
+}
+
+export function useStageActions(issue: Pick<Issue, 'id' | 'stage'>): StageActions {
+  const store = useStore();
+  const settings = useSettings();
+  const navigation = useAppNavigation();
+  const { showAlert, playHaptic } = useServices();
+  const runWrite = useWriteRunner();
+  const getStageName = useStageNames();
+
+  async function offerStageSkipping(stage: Stage): Promise<boolean> {
+    playHaptic('error');
+    const isAccepted = await showAlert({
+      title: 'Stage skipping is off',
+      message: `Issues move one stage at a time, so this one can't go straight from ${getStageName(issue.stage)} to ${getStageName(stage)}.`,
+      actions: [{ label: 'Turn on skipping', value: true }],
+      cancelLabel: 'Cancel',
+    });
+    return isAccepted === true && runWrite(() => setAllowStageSkip(store, true));
+  }
+
+  async function writeStage(write: () => Promise<void>): Promise<void> {
+    if (await runWrite(write)) playHaptic('success');
+  }
+
+  return {
+    async moveToStage(stage) {
+      if (stage === issue.stage) return;
+      const transition = { stage, resolution: null };
+      const isSkipBlocked = findStageViolation(issue.stage, transition, settings) === 'stage_skip_disabled';
+      if (isSkipBlocked && !(await offerStageSkipping(stage))) return;
+
+      if (stage === 'closed') navigation.navigate('IssueClose', { issueId: issue.id });
+      else await writeStage(() => changeIssueStage(store, issue.id, transition));
+    },
+    reopenIssue: () => writeStage(() => reopenIssue(store, issue.id)),
+  };
+}

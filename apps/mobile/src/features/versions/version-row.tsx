@@ -1,0 +1,42 @@
+import type { VersionSummary } from '@tracker/client';
+import { isUnreleased, type Version } from '@tracker/domain';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactNode } from 'react';
+
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { Chip } from '../../ui/chip.tsx';
+import { formatCalendarDate, joinDetails } from '../../ui/format.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { useServices } from '../../ui/services-context.ts';
+import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { formatProgress } from './progress-bar.tsx';
+import { VERSION_STATUS_STYLES } from './version-status.ts';
+
+export function formatVersionDate({ releasedAt, targetDate }: Version, currentTime: number): string | null {
+  if (releasedAt) return `Released ${formatCalendarDate(releasedAt, currentTime)}`;
+  return targetDate && `Due ${formatCalendarDate(targetDate, currentTime)}`;
+}
+
+export function VersionRow({ version, stageCounts }: VersionSummary): ReactNode {
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const getDeletion = useRecordDeletion('versions');
+  const { id: versionId, projectId } = version;
+
+  return (
+    <ListRow
+      title={version.label}
+      isMonospace
+      subtitle={joinDetails(
+        formatVersionDate(version, clock.getTime()),
+        isUnreleased(version) && formatProgress(stageCounts),
+      )}
+      trailing={<Chip {...VERSION_STATUS_STYLES[version.status]} />}
+      onPress={() => navigation.navigate('VersionDetail', { versionId })}
+      actions={[
+        { label: 'Edit', icon: Pencil, onSelect: () => navigation.navigate('VersionEdit', { projectId, versionId }) },
+        getDeletion(versionId, version.label).action,
+      ]}
+    />
+  );
+}

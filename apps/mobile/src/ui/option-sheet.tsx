@@ -1,0 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
+import { getSearchTerms, normalizeSearchText } from '@tracker/domain';
+import Check from 'lucide-react-native/icons/check';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './app-text.tsx';
+import { RowCell } from './card.tsx';
+import { Icon, type IconSource } from './icon.tsx';
+import { SearchField } from './search-field.tsx';
+import { EmptySection } from './section.tsx';
+import { Sheet } from './sheet.tsx';
+import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+  icon?: IconSource;
+}
+
+export function OptionRow({
+  option,
+  isSelected,
+  onPress,
+}: {
+  option: Option<unknown>;
+  isSelected: boolean;
+  onPress(): void;
+}): ReactNode {
+  const { label, description, icon } = option;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      label={description ? `${label}, ${description}` : label}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {icon && <Icon source={icon} />}
+      <View style={styles.texts}>
+        <AppText variant="rowTitle">{label}</AppText>
+        {description ? (
+          <AppText variant="caption" color="textSecondary">
+            {description}
+          </AppText>
+        ) : null}
+      </View>
+      {isSelected && <Icon source={Check} color="accent" />}
+    </Touchable>
+  );
+}
+
+function filterOptions<Value>(options: Option<Value>[], searchText: string): Option<Value>[] {
+  const terms = getSearchTerms(searchText);
+  return options.filter(({ label, description = '' }) =>
+    terms.every((term) => normalizeSearchText(`${label} ${description}`).includes(term)),
+  );
+}
+
+interface OptionSheetProps<Value> {
+  title: string;
+  options: Option<Value>[];
+  selectedValue: Value;
+  onSelect(value: Value): void;
+  onClose(): void;
+}
+
+/** A sheet for choosing one option, searchable when long. It closes on selection. */
+export function OptionSheet<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: OptionSheetProps<Value>): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+  const matchingOptions = filterOptions(options, searchText);
+
+  function selectOption({ value }: Option<Value>): void {
+    onClose();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <View style={styles.search}>
+          <SearchField label="Search" value={searchText} onChange={setSearchText} />
+        </View>
+      )}
+      <FlashList
+        data={matchingOptions}
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item, index }) => (
+          <RowCell isFirst={index === 0} isLast={index === matchingOptions.length - 1}>
+            <OptionRow option={item} isSelected={item.value === selectedValue} onPress={() => selectOption(item)} />
+          </RowCell>
+        )}
+        ListEmptyComponent={<EmptySection text="Nothing to choose from" />}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  row: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,63 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+
+import { AppText } from './app-text.tsx';
+import { IconButton } from './icon-button.tsx';
+import { useColors } from './theme.ts';
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Open while mounted: the system page sheet on iOS, and a bottom sheet over a scrim on Android. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const { background: backgroundColor } = useColors();
+  const content = (
+    <>
+      <View style={styles.header}>
+        <AppText role="heading" variant="headline">
+          {title}
+        </AppText>
+        <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
+      </View>
+      {children}
+    </>
+  );
+
+  if (Platform.OS === 'ios') {
+    return (
+      <Modal animationType="slide" presentationStyle="pageSheet" allowSwipeDismissal onRequestClose={onClose}>
+        <View style={[styles.pageSheet, { backgroundColor }]}>{content}</View>
+      </Modal>
+    );
+  }
+  return (
+    <Modal animationType="fade" transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Pressable aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]} onPress={onClose} />
+      <View style={[styles.bottomSheet, { backgroundColor }]}>{content}</View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: 20,
+    paddingEnd: 8,
+    paddingTop: 8,
+  },
+  pageSheet: { flex: 1 },
+  scrim: { backgroundColor: '#00000080' },
+  bottomSheet: {
+    height: '80%',
+    marginTop: 'auto',
+    borderTopLeftRadius: 28,
+    borderTopRightRadius: 28,
+    overflow: 'hidden',
+  },
+});
