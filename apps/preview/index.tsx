@@ -1,0 +1,32 @@
+import './src/browser-ui.css';
+
+import { createHttpAuthApi } from '@tracker/client';
+import { App } from '@tracker/mobile/app';
+import type { Services } from '@tracker/mobile/services';
+import { registerRootComponent } from 'expo';
+
+import { isForeground$, isOnline$ } from './src/browser-signals.ts';
+import { ButtonMenu, DatePicker, RowMenu, showAlert } from './src/browser-ui.tsx';
+import { keychain } from './src/keychain.ts';
+import { sqliteDriver } from './src/sqlite-driver.ts';
+
+const services: Services = {
+  sqlite: sqliteDriver,
+  keychain,
+  clock: { getTime: () => Date.now() },
+  fetch: (url, init) => fetch(url, init),
+  createAuthApi: createHttpAuthApi,
+  getRandomBytes: (byteCount) => crypto.getRandomValues(new Uint8Array(byteCount)),
+  isOnline$,
+  isForeground$,
+  // End-to-end tests pass their own server as `?server=`.
+  serverUrl: new URLSearchParams(location.search).get('server') ?? 'http://localhost:3000',
+  deviceName: 'Browser preview',
+  showAlert,
+  playHaptic: () => {},
+  ButtonMenu,
+  RowMenu,
+  DatePicker,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,46 @@
+/* A phone draws no focus ring around a text input. */
+input:focus,
+textarea:focus {
+  outline: none;
+}
+
+dialog {
+  color-scheme: light dark;
+  width: 270px;
+  padding: 0;
+  border: none;
+  border-radius: 14px;
+  font:
+    16px system-ui,
+    sans-serif;
+  text-align: center;
+}
+
+dialog::backdrop {
+  background: #0008;
+}
+
+dialog h2,
+dialog p,
+dialog input {
+  margin: 16px;
+  font-size: inherit;
+  overflow-wrap: anywhere;
+  white-space: pre-line;
+}
+
+dialog button {
+  display: block;
+  width: 100%;
+  min-height: 48px;
+  border: none;
+  border-top: 1px solid #8884;
+  outline: none;
+  background: none;
+  color: light-dark(#4f46e5, #9da2ff);
+  font: inherit;
+}
+
+dialog button.destructive {
+  color: light-dark(#b91c1c, #ff8a80);
+}

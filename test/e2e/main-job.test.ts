@@ -1,0 +1,62 @@
+import { expect } from '@playwright/test';
+
+import type { PhonePage } from '../support/phone-page.ts';
+import { test } from './fixtures.ts';
+
+/** Ends on Version Detail. */
+async function completeMainJob(phone: PhonePage) {
+  await phone.pressButton('New project');
+  await phone.enterText('Name', 'Tidepool');
+  await phone.pressButton('Save');
+
+  await phone.pressButton('Tidepool');
+  await phone.pressButton('Add version');
+  await phone.enterText('Label', '1.0');
+  await phone.pressButton('Save');
+
+  await phone.pressButton('1.0');
+  await phone.pressButton('Add issue');
+  await phone.enterText('Title', 'Crash on launch');
+  await phone.pressButton('Save');
+
+  await phone.openTab('Issues');
+  await phone.pressButton('Crash on launch');
+  for (const stage of ['Data gathering', 'Analysis', 'Coding', 'Testing']) await phone.pressButton(`Move to ${stage}`);
+  await phone.pressButton('Close issue');
+  await phone.chooseOption('Fixed');
+  await phone.pressButton('Save');
+  await phone.openTab('Projects');
+}
+
+test('closing the only issue of a version completes its progress', async ({ openPhone }) => {
+  const phone = await openPhone();
+
+  await completeMainJob(phone);
+
+  await expect(phone.getText('1 of 1')).toBeVisible();
+});
+
+test('a second device shows the same data', async ({ openPhone }) => {
+  const firstPhone = await openPhone();
+  await completeMainJob(firstPhone);
+  await firstPhone.waitUntilSynced();
+
+  const secondPhone = await openPhone();
+  await secondPhone.pressButton('Tidepool');
+  await secondPhone.pressButton('1.0');
+
+  await expect(secondPhone.getText('1 of 1')).toBeVisible();
+  await expect(secondPhone.getText('Crash on launch')).toBeVisible();
+});
+
+test('the data survives a reload with the server unreachable', async ({ openPhone, backend }) => {
+  const phone = await openPhone();
+  await phone.page.route(`${backend.serverUrl}/**`, (route) => route.abort());
+  await completeMainJob(phone);
+
+  await phone.page.reload();
+  await phone.pressButton('Tidepool');
+  await phone.pressButton('1.0');
+
+  await expect(phone.getText('1 of 1')).toBeVisible();
+});
