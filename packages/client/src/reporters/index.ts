@@ -1,1 +1,2 @@
-export {};
+export * from './reporter-commands.ts';
+export * from './reporter-queries.ts';

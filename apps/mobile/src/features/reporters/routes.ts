@@ -1,3 +1,16 @@
 import type { FeatureRoutes } from '../../navigation/route-types.ts';
+import { ReporterEditScreen } from './reporter-edit-screen.tsx';
+import { ReportersScreen } from './reporters-screen.tsx';
 
-export const reporterRoutes: FeatureRoutes = { screens: {}, editors: {} };
+declare module '../../navigation/route-types.ts' {
+  interface RouteParameters {
+    Reporters: undefined;
+    /** The route with the key `resultRouteKey` receives a new reporter's id in its parameter `reporterId`. */
+    ReporterEdit: { reporterId?: string; resultRouteKey?: string };
+  }
+}
+
+export const reporterRoutes: FeatureRoutes = {
+  screens: { Reporters: ReportersScreen },
+  editors: { ReporterEdit: ReporterEditScreen },
+};
