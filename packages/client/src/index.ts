@@ -5,6 +5,7 @@ export * from './client-services.ts';
 export * from './export/index.ts';
 export * from './import/index.ts';
 export * from './issues/index.ts';
+export * from './journal/index.ts';
 export * from './projects/index.ts';
 export * from './reporters/index.ts';
 export * from './settings/index.ts';

@@ -1,5 +1,6 @@
 import { attachmentRoutes } from '../features/attachments/routes.ts';
 import { issueRoutes } from '../features/issues/routes.ts';
+import { journalRoutes } from '../features/journal/routes.ts';
 import { projectRoutes } from '../features/projects/routes.ts';
 import { reporterRoutes } from '../features/reporters/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
@@ -12,6 +13,7 @@ export const FEATURE_ROUTES: FeatureRoutes[] = [
   reporterRoutes,
   attachmentRoutes,
   issueRoutes,
+  journalRoutes,
   projectRoutes,
   settingsRoutes,
   versionRoutes,

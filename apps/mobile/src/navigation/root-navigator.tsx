@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 
 import { Button } from '../ui/button.tsx';
 import { useColors } from '../ui/theme.ts';
-import { renderStackScreens, Stack } from './stack.tsx';
+import { Stack, useStackScreens } from './stack.tsx';
 import { TabNavigator } from './tab-navigator.tsx';
 
 function useNavigationTheme(): Theme {
@@ -17,6 +17,7 @@ function useNavigationTheme(): Theme {
 }
 
 export function RootNavigator(): ReactNode {
+  const editors = useStackScreens('editors');
   return (
     <NavigationContainer theme={useNavigationTheme()}>
       <Stack.Navigator>
@@ -30,7 +31,7 @@ export function RootNavigator(): ReactNode {
             headerLeft: () => <Button label="Cancel" variant="plain" onPress={() => navigation.goBack()} />,
           })}
         >
-          {renderStackScreens('editors')}
+          {editors}
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Feature } from '@tracker/domain';
 import type { ComponentType } from 'react';
 
 /** Each feature's `routes.ts` adds its routes to this interface. Parameters hold ids, never records. */
@@ -17,6 +18,8 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<Paramet
 export type ScreenComponents = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
 export interface FeatureRoutes {
+  /** While this feature is off the routes do not exist, which also closes those that are open. */
+  feature?: Feature;
   /** Pushed inside the current tab. */
   screens: ScreenComponents;
   /** Presented modally, over the tabs. */

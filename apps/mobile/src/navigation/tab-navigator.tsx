@@ -2,15 +2,17 @@ import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@reac
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFeature } from '../data/settings-context.ts';
 import type { IconSource } from '../ui/icon.tsx';
 import { useColors } from '../ui/theme.ts';
 import type { RouteName } from './route-types.ts';
-import { renderStackScreens, Stack } from './stack.tsx';
+import { Stack, useStackScreens } from './stack.tsx';
 
 const TAB_BAR_HEIGHT = 56;
 
@@ -19,6 +21,7 @@ const Tabs = createBottomTabNavigator();
 /** Every tab's stack holds every screen, so that a detail screen opens inside the current tab. */
 function TabStack({ rootName }: { rootName: RouteName }): ReactNode {
   const colors = useColors();
+  const screens = useStackScreens('screens');
   const rootOptions: NativeStackNavigationOptions =
     Platform.OS === 'ios'
       ? { headerLargeTitleEnabled: true, headerLargeTitleStyle: { color: colors.text } }
@@ -35,7 +38,7 @@ function TabStack({ rootName }: { rootName: RouteName }): ReactNode {
         ...(route.name === rootName && rootOptions),
       })}
     >
-      {renderStackScreens('screens')}
+      {screens}
     </Stack.Navigator>
   );
 }
@@ -51,6 +54,7 @@ function createTabOptions(title: string, TabIcon: IconSource): BottomTabNavigati
 export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const colors = useColors();
+  const hasJournal = useFeature('journal');
   return (
     <Tabs.Navigator
       screenOptions={{
@@ -66,6 +70,11 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen name="IssuesTab" options={createTabOptions('Issues', CircleDot)}>
         {() => <TabStack rootName="Issues" />}
       </Tabs.Screen>
+      {hasJournal && (
+        <Tabs.Screen name="JournalTab" options={createTabOptions('Journal', NotebookPen)}>
+          {() => <TabStack rootName="Journal" />}
+        </Tabs.Screen>
+      )}
       <Tabs.Screen name="SettingsTab" options={createTabOptions('Settings', SettingsIcon)}>
         {() => <TabStack rootName="Settings" />}
       </Tabs.Screen>

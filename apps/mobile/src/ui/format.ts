@@ -35,3 +35,8 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
 export function getFirstLine(text: string): string {
   return /\S.*/.exec(text)?.[0] ?? '';
 }
+
+/** Returns, for example, "January 2027". */
+export function formatMonth(calendarDate: string): string {
+  return parseCalendarDate(calendarDate).toLocaleDateString(undefined, { month: 'long', year: 'numeric' });
+}

@@ -70,17 +70,23 @@ interface OptionSheetProps<Value> {
   onClose(): void;
 }
 
-/** A sheet for choosing one option, searchable when long. It closes on selection. */
-export function OptionSheet<Value>({
+interface ControlledOptionSheetProps<Value> extends OptionSheetProps<Value> {
+  /** Null hides the search field. */
+  search: { value: string; onChange(value: string): void } | null;
+  onEndReached?(): void;
+}
+
+/** An `OptionSheet` whose caller searches and pages `options`, for lists too long to hold in memory. */
+export function ControlledOptionSheet<Value>({
   title,
   options,
   selectedValue,
+  search,
+  onEndReached,
   onSelect,
   onClose,
-}: OptionSheetProps<Value>): ReactNode {
+}: ControlledOptionSheetProps<Value>): ReactNode {
   const insets = useSafeAreaInsets();
-  const [searchText, setSearchText] = useState('');
-  const matchingOptions = filterOptions(options, searchText);
 
   function selectOption({ value }: Option<Value>): void {
     onClose();
@@ -89,25 +95,39 @@ export function OptionSheet<Value>({
 
   return (
     <Sheet title={title} onClose={onClose}>
-      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+      {search && (
         <View style={styles.search}>
-          <SearchField label="Search" value={searchText} onChange={setSearchText} />
+          <SearchField label="Search" {...search} />
         </View>
       )}
       <FlashList
-        data={matchingOptions}
+        data={options}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item, index }) => (
-          <RowCell isFirst={index === 0} isLast={index === matchingOptions.length - 1}>
+          <RowCell isFirst={index === 0} isLast={index === options.length - 1}>
             <OptionRow option={item} isSelected={item.value === selectedValue} onPress={() => selectOption(item)} />
           </RowCell>
         )}
-        ListEmptyComponent={<EmptySection text="Nothing to choose from" />}
+        ListEmptyComponent={<EmptySection text={search?.value ? 'No matches' : 'Nothing to choose from'} />}
+        onEndReached={onEndReached}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN }}
       />
     </Sheet>
+  );
+}
+
+/** A sheet for choosing one option, searchable when long. It closes on selection. */
+export function OptionSheet<Value>({ options, ...sheetProps }: OptionSheetProps<Value>): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  return (
+    <ControlledOptionSheet
+      {...sheetProps}
+      options={filterOptions(options, searchText)}
+      search={options.length >= MIN_SEARCHABLE_OPTION_COUNT ? { value: searchText, onChange: setSearchText } : null}
+    />
   );
 }
 

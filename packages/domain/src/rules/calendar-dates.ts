@@ -10,3 +10,13 @@ export function getCalendarDate(instant: Date | number): string {
 export function parseCalendarDate(calendarDate: string): Date {
   return parseISO(calendarDate);
 }
+
+/** Returns `timestamp` moved to a `YYYY-MM-DD` date, with the same local time of day. */
+export function replaceCalendarDate(timestamp: string, calendarDate: string): string {
+  const instant = new Date(timestamp);
+  if (getCalendarDate(instant) === calendarDate) return timestamp;
+
+  const day = parseCalendarDate(calendarDate);
+  instant.setFullYear(day.getFullYear(), day.getMonth(), day.getDate());
+  return instant.toISOString();
+}

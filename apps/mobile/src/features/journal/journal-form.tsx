@@ -1,0 +1,113 @@
+import { createJournalEntry, observeVersionChoices, updateJournalEntry } from '@tracker/client';
+import { type JournalEntry, journalEntryFieldsSchema } from '@tracker/domain';
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import type * as z from 'zod';
+
+import { useStore } from '../../data/session-context.ts';
+import { useFeature } from '../../data/settings-context.ts';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { DateField } from '../../ui/form/date-field.tsx';
+import { FormScreen } from '../../ui/form/form-screen.tsx';
+import { PickerField } from '../../ui/form/picker-field.tsx';
+import { TextField } from '../../ui/form/text-field.tsx';
+import { useEditorForm } from '../../ui/form/use-editor-form.ts';
+import { IssuePickerField } from '../issue-picker/issue-picker-field.tsx';
+import { useProjectOptions } from '../projects/use-project-options.ts';
+import { useRecordDeletion } from '../records/use-record-deletion.ts';
+
+const journalFormSchema = journalEntryFieldsSchema
+  .omit({ writtenAt: true, category: true })
+  .refine(({ title, body }) => title !== '' || body.trim() !== '', {
+    path: ['body'],
+    error: 'Write a title or some text',
+  });
+
+type JournalFormValues = z.output<typeof journalFormSchema>;
+
+/** Keeps the three links within one project. */
+function LinkFields({ form: { control, setValue } }: { form: UseFormReturn<JournalFormValues> }): ReactNode {
+  const hasVersions = useFeature('versions');
+  const projectId = useWatch({ control, name: 'projectId' });
+  const projectOptions = useProjectOptions(projectId);
+  const versions = useLiveQuery(observeVersionChoices, projectId) ?? [];
+
+  function clearDependentLinks(): void {
+    setValue('versionId', null);
+    setValue('issueId', null);
+  }
+
+  function selectParentProject(linkedRecord?: { projectId: string } | null): void {
+    if (linkedRecord) setValue('projectId', linkedRecord.projectId);
+  }
+
+  return (
+    <>
+      <PickerField
+        control={control}
+        name="projectId"
+        label="Project"
+        options={projectOptions}
+        isOptional
+        onChange={clearDependentLinks}
+      />
+      {hasVersions && (
+        <PickerField
+          control={control}
+          name="versionId"
+          label="Version"
+          options={versions.map(({ id, label, projectName }) => ({ value: id, label, description: projectName }))}
+          isOptional
+          onChange={(versionId) => selectParentProject(versions.find((version) => version.id === versionId))}
+        />
+      )}
+      <IssuePickerField
+        control={control}
+        name="issueId"
+        label="Issue"
+        projectId={projectId}
+        onChange={selectParentProject}
+      />
+    </>
+  );
+}
+
+interface JournalFormProps {
+  /** Null when the form creates an entry. */
+  entry: JournalEntry | null;
+  initialValues: JournalFormValues;
+}
+
+export function JournalForm({ entry, initialValues }: JournalFormProps): ReactNode {
+  const store = useStore();
+  const getDeletion = useRecordDeletion('journal_entries');
+  const form = useEditorForm(journalFormSchema, initialValues);
+
+  return (
+    <FormScreen
+      title={entry ? 'Journal entry' : 'New entry'}
+      form={form}
+      onSave={(values, changes) =>
+        entry ? updateJournalEntry(store, entry.id, changes) : createJournalEntry(store, values)
+      }
+      deleteAction={entry && getDeletion(entry.id, entry.title || 'Untitled')}
+    >
+      <TextField
+        control={form.control}
+        name="title"
+        label="Title"
+        // An existing entry is opened for reading too, and the keyboard would cover it.
+        autoFocus={!entry}
+        onNext={() => form.setFocus('body')}
+      />
+      <TextField control={form.control} name="body" label="Entry" multiline style={styles.body} />
+      <DateField control={form.control} name="writtenOn" label="Date" />
+      <LinkFields form={form} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { minHeight: 200 },
+});

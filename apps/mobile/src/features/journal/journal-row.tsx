@@ -1,0 +1,88 @@
+import type { JournalListItem } from '@tracker/client';
+import { parseCalendarDate } from '@tracker/domain';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useFeature } from '../../data/settings-context.ts';
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { ActionableRow } from '../../ui/actionable-row.tsx';
+import { AppText } from '../../ui/app-text.tsx';
+import { Chip, ChipGroup } from '../../ui/chip.tsx';
+import { formatCalendarDate, getFirstLine } from '../../ui/format.ts';
+import { useServices } from '../../ui/services-context.ts';
+import { useRecordDeletion } from '../records/use-record-deletion.ts';
+
+interface JournalRowProps {
+  entry: JournalListItem;
+  /** The text above the day number. A list that has month headings shows the weekday. */
+  dayCaption: 'weekday' | 'month';
+}
+
+function DayColumn({ entry, dayCaption }: JournalRowProps): ReactNode {
+  const date = parseCalendarDate(entry.writtenOn);
+  return (
+    <View style={styles.day}>
+      <AppText variant="chip" color="textSecondary" style={styles.dayCaption}>
+        {date.toLocaleDateString(undefined, { [dayCaption]: 'short' })}
+      </AppText>
+      <AppText variant="headline">{date.getDate()}</AppText>
+    </View>
+  );
+}
+
+function useLinkLabels({ projectName, versionLabel, issueNumber }: JournalListItem): string[] {
+  const hasVersions = useFeature('versions');
+  const issueLabel = issueNumber === null ? null : `#${issueNumber}`;
+  return [projectName, hasVersions ? versionLabel : null, issueLabel].filter((label) => label !== null);
+}
+
+export const JournalRow = memo(function JournalRow(props: JournalRowProps): ReactNode {
+  const { entry } = props;
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const getDeletion = useRecordDeletion('journal_entries');
+  const linkLabels = useLinkLabels(entry);
+  const firstLine = getFirstLine(entry.excerpt);
+  const dateText = formatCalendarDate(entry.writtenOn, clock.getTime());
+
+  return (
+    <ActionableRow
+      label={[entry.title, firstLine, dateText, ...linkLabels].filter(Boolean).join(', ')}
+      actions={[getDeletion(entry.id, entry.title || 'Untitled').action]}
+      onPress={() => navigation.navigate('JournalEdit', { entryId: entry.id })}
+      style={styles.row}
+    >
+      <DayColumn {...props} />
+      <View style={styles.content}>
+        {entry.title !== '' && (
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {entry.title}
+          </AppText>
+        )}
+        {firstLine !== '' && (
+          <AppText color={entry.title ? 'textSecondary' : 'text'} numberOfLines={entry.title ? 1 : 2}>
+            {firstLine}
+          </AppText>
+        )}
+        {linkLabels.length > 0 && (
+          <View style={styles.links}>
+            <ChipGroup>
+              {linkLabels.map((label, index) => (
+                <Chip key={index} label={label} />
+              ))}
+            </ChipGroup>
+          </View>
+        )}
+      </View>
+    </ActionableRow>
+  );
+}, isEqual);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
+  day: { minWidth: 36, alignItems: 'center', paddingTop: 4 },
+  dayCaption: { fontWeight: '400', textTransform: 'uppercase' },
+  content: { flex: 1, justifyContent: 'center' },
+  links: { marginTop: 4 },
+});

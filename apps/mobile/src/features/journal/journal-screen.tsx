@@ -1,0 +1,110 @@
+import { type JournalLinks, observeJournalList } from '@tracker/client';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Search from 'lucide-react-native/icons/search';
+import SquarePen from 'lucide-react-native/icons/square-pen';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useRefreshHandler } from '../../data/session-context.ts';
+import { usePagedQuery } from '../../data/use-live-query.ts';
+import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
+import { RowCell } from '../../ui/card.tsx';
+import { formatMonth } from '../../ui/format.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { ListScreen } from '../../ui/list-screen.tsx';
+import { FilterPill } from '../../ui/pill.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { SearchField } from '../../ui/search-field.tsx';
+import { Section } from '../../ui/section.tsx';
+import { EmptyState } from '../../ui/status-views.tsx';
+import { useProjectOptions } from '../projects/use-project-options.ts';
+import { JournalRow } from './journal-row.tsx';
+
+/** `fixedLinks` limits the list to one record's entries, and replaces the project filter. */
+function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
+  const navigation = useAppNavigation();
+  const refreshRecords = useRefreshHandler();
+  const [searchText, setSearchText] = useState('');
+  const [selectedProjectId, setSelectedProjectId] = useState<string>();
+  const projectOptions = useProjectOptions(selectedProjectId);
+  // A deleted project no longer filters.
+  const projectId = projectOptions.find((option) => option.value === selectedProjectId)?.value;
+  const links = fixedLinks ?? { projectId };
+  const entries = usePagedQuery(observeJournalList, { ...links, searchText });
+
+  function openNewEntry(): void {
+    navigation.navigate('JournalEdit', links);
+  }
+
+  function clearFilters(): void {
+    setSearchText('');
+    setSelectedProjectId(undefined);
+  }
+
+  return (
+    <>
+      <ScreenHeader title="Journal">
+        <IconButton icon={SquarePen} label="New journal entry" onPress={openNewEntry} />
+      </ScreenHeader>
+      <ListScreen
+        {...entries}
+        getKey={(entry) => entry.id}
+        getGroupKey={(entry) => entry.writtenOn.slice(0, 'YYYY-MM'.length)}
+        renderItem={(entry, position) => (
+          <View style={position.isLast && styles.groupEnd}>
+            {position.isFirst && <Section title={formatMonth(entry.writtenOn)} />}
+            <RowCell {...position}>
+              <JournalRow entry={entry} dayCaption="weekday" />
+            </RowCell>
+          </View>
+        )}
+        header={
+          <>
+            <SearchField label="Search journal" value={searchText} onChange={setSearchText} />
+            <View style={styles.filters}>
+              {!fixedLinks && projectOptions.length > 0 && (
+                <FilterPill
+                  title="Project"
+                  anyLabel="All projects"
+                  options={projectOptions}
+                  value={projectId}
+                  onChange={setSelectedProjectId}
+                />
+              )}
+            </View>
+          </>
+        }
+        emptyState={
+          searchText || projectId ? (
+            <EmptyState
+              icon={Search}
+              title="No matching entries"
+              action={{ label: 'Clear filters', onPress: clearFilters }}
+            />
+          ) : (
+            <EmptyState
+              icon={NotebookPen}
+              title="Start your journal"
+              message="Note what worked, what didn't, and why."
+              action={{ label: 'Write an entry', onPress: openNewEntry }}
+            />
+          )
+        }
+        onRefresh={refreshRecords}
+      />
+    </>
+  );
+}
+
+export function JournalScreen(): ReactNode {
+  return <JournalList />;
+}
+
+export function LinkedJournalScreen({ route }: ScreenProps<'LinkedJournal'>): ReactNode {
+  return <JournalList fixedLinks={route.params} />;
+}
+
+const styles = StyleSheet.create({
+  filters: { flexDirection: 'row', gap: 8, marginTop: 4 },
+  groupEnd: { marginBottom: 12 },
+});

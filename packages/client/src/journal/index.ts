@@ -1,0 +1,2 @@
+export * from './journal-commands.ts';
+export * from './journal-queries.ts';
