@@ -8,6 +8,13 @@ import { isForeground$ } from './src/native/app-state.ts';
 import { getDeviceName, getServerUrl } from './src/native/build-config.ts';
 import { isOnline$ } from './src/native/connectivity.ts';
 import { DatePicker } from './src/native/date-picker.tsx';
+import { clipboard } from './src/native/clipboard.ts';
+import { pickFiles, pickMedia } from './src/native/file-pickers.ts';
+import { fileStore } from './src/native/file-store.ts';
+import { viewFile } from './src/native/file-viewer.ts';
+import { openUrl } from './src/native/links.ts';
+import { composeEmail } from './src/native/mail-composer.ts';
+import { MediaThumbnail } from './src/native/media-thumbnail.tsx';
 import { playHaptic } from './src/native/haptics.ts';
 import { keychain } from './src/native/keychain.ts';
 import { ButtonMenu, RowMenu } from './src/native/menus.tsx';
@@ -18,6 +25,7 @@ import type { Services } from './src/services.ts';
 const services: Services = {
   sqlite: sqliteDriver,
   keychain,
+  fileStore,
   clock: { getTime: Date.now },
   fetch: (url, init) => fetch(url, init),
   createAuthApi: createHttpAuthApi,
@@ -28,6 +36,13 @@ const services: Services = {
   deviceName: getDeviceName(),
   showAlert,
   playHaptic,
+  pickFiles,
+  pickMedia,
+  viewFile,
+  composeEmail,
+  openUrl,
+  clipboard,
+  MediaThumbnail,
   ButtonMenu,
   RowMenu,
   DatePicker,

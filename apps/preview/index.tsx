@@ -7,12 +7,16 @@ import { registerRootComponent } from 'expo';
 
 import { isForeground$, isOnline$ } from './src/browser-signals.ts';
 import { ButtonMenu, DatePicker, RowMenu, showAlert } from './src/browser-ui.tsx';
+import { MediaThumbnail, pickFiles, pickMedia, viewFile } from './src/browser-files.tsx';
+import { composeEmail } from './src/browser-mail.ts';
+import { fileStore } from './src/file-store.ts';
 import { keychain } from './src/keychain.ts';
 import { sqliteDriver } from './src/sqlite-driver.ts';
 
 const services: Services = {
   sqlite: sqliteDriver,
   keychain,
+  fileStore,
   clock: { getTime: () => Date.now() },
   fetch: (url, init) => fetch(url, init),
   createAuthApi: createHttpAuthApi,
@@ -24,6 +28,19 @@ const services: Services = {
   deviceName: 'Browser preview',
   showAlert,
   playHaptic: () => {},
+  pickFiles,
+  pickMedia,
+  viewFile,
+  composeEmail,
+  openUrl: async (url) => {
+    window.open(url, '_blank', 'noopener');
+    return true;
+  },
+  clipboard: {
+    getText: () => navigator.clipboard.readText().catch(() => ''),
+    setText: (text) => navigator.clipboard.writeText(text),
+  },
+  MediaThumbnail,
   ButtonMenu,
   RowMenu,
   DatePicker,

@@ -6,6 +6,7 @@ import { BehaviorSubject } from 'rxjs';
 
 import { App } from '../src/app.tsx';
 import type { AlertOptions, Services } from '../src/services.ts';
+import { createFakeNativeServices } from './fake-native-services.tsx';
 import { FakeAlertHost, FakeButtonMenu, FakeDatePicker, FakeRowMenu, type OpenAlert } from './fake-native-ui.tsx';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
@@ -26,6 +27,7 @@ export function createTestDevice(server = new FakeServer()) {
 
   const services = {
     ...createTestClientServices(server),
+    ...createFakeNativeServices(),
     showAlert,
     playHaptic: jest.fn(),
     ButtonMenu: FakeButtonMenu,

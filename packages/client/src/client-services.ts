@@ -1,5 +1,6 @@
 import type { Observable } from 'rxjs';
 
+import type { FileStore } from './attachments/file-store.ts';
 import type { AuthApi } from './auth/auth-api.ts';
 import type { Fetch, HttpClient } from './http/http-client.ts';
 import type { SqliteDriver } from './sqlite/sqlite-driver.ts';
@@ -23,6 +24,7 @@ export interface Keychain {
 export interface ClientServices {
   sqlite: SqliteDriver;
   keychain: Keychain;
+  fileStore: FileStore;
   clock: Clock;
   fetch: Fetch;
   createAuthApi(httpClient: HttpClient): AuthApi;

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { NewFields, RecordOf, RecordType } from '@tracker/domain';
 import { REQUIRED_FIELDS } from '@tracker/domain/test';
 
-import { getNextIssueNumber, type RecordStore } from '../src/index.ts';
+import { getNextIssueNumber, type PickedFile, type RecordStore } from '../src/index.ts';
+import type { MemoryFileStore } from './memory-file-store.ts';
 
 /** Inserts a valid record without running any command's rules. */
 export function insertRecord<Type extends RecordType>(
@@ -23,4 +26,19 @@ export async function insertIssue(store: RecordStore, overrides: Partial<RecordO
 export async function insertVersion(store: RecordStore, overrides: Partial<RecordOf<'versions'>> = {}) {
   const projectId = overrides.projectId ?? (await insertRecord(store, 'projects')).id;
   return insertRecord(store, 'versions', { projectId, ...overrides });
+}
+
+/** Puts a file of `sizeBytes` zero bytes into the cache, as a picker does. */
+export function createPickedFile(
+  fileStore: MemoryFileStore,
+  { sizeBytes = 14, ...overrides }: Partial<PickedFile> & { sizeBytes?: number } = {},
+): PickedFile {
+  const file = {
+    uri: `${fileStore.cacheDirectoryUri}/${randomUUID()}`,
+    fileName: 'crash.log',
+    mimeType: null,
+    ...overrides,
+  };
+  fileStore.contentsByUri.set(file.uri, new Uint8Array(sizeBytes));
+  return file;
 }

@@ -5,6 +5,7 @@ import { BehaviorSubject, Subject } from 'rxjs';
 import type { ClientServices, Keychain, SessionManager } from '../src/index.ts';
 import { openRecordStore } from '../src/store/open-record-store.ts';
 import { FakeServer, VALID_CODE } from './fake-server.ts';
+import { MemoryFileStore } from './memory-file-store.ts';
 import { createMemorySqliteDriver } from './node-sqlite-driver.ts';
 
 function createMemoryKeychain(): Keychain {
@@ -22,6 +23,7 @@ export function createTestClientServices(server = new FakeServer()) {
   return {
     sqlite: createMemorySqliteDriver(),
     keychain: createMemoryKeychain(),
+    fileStore: new MemoryFileStore(),
     clock,
     fetch: server.fetch,
     createAuthApi: () => server.authApi,

@@ -1,4 +1,4 @@
-import type { Issue, IssueKind, Project, Version } from '@tracker/domain';
+import type { Issue, IssueKind, Project, Reporter, Version } from '@tracker/domain';
 import type { Observable } from 'rxjs';
 import sql from 'sql-template-tag';
 
@@ -10,6 +10,7 @@ export interface IssueDetail {
   project: Project | null;
   kind: IssueKind | null;
   version: Version | null;
+  reporter: Reporter | null;
   stageEnteredAt: string;
 }
 
@@ -21,15 +22,19 @@ async function getStageEnteredAt(reader: RecordReader, issue: Issue): Promise<st
 }
 
 export function observeIssueDetail(store: RecordStore, issueId: string): Observable<IssueDetail | null> {
-  return store.observeQuery(['issues', 'projects', 'issue_kinds', 'versions', 'stage_changes'], async () => {
-    const issue = await store.findRecord('issues', issueId);
-    if (!issue) return null;
-    return {
-      issue,
-      project: await store.findRecord('projects', issue.projectId),
-      kind: await store.findRecord('issue_kinds', issue.kindId),
-      version: await store.findRecord('versions', issue.versionId),
-      stageEnteredAt: await getStageEnteredAt(store, issue),
-    };
-  });
+  return store.observeQuery(
+    ['issues', 'projects', 'issue_kinds', 'versions', 'reporters', 'stage_changes'],
+    async () => {
+      const issue = await store.findRecord('issues', issueId);
+      if (!issue) return null;
+      return {
+        issue,
+        project: await store.findRecord('projects', issue.projectId),
+        kind: await store.findRecord('issue_kinds', issue.kindId),
+        version: await store.findRecord('versions', issue.versionId),
+        reporter: await store.findRecord('reporters', issue.reporterId),
+        stageEnteredAt: await getStageEnteredAt(store, issue),
+      };
+    },
+  );
 }

@@ -1,14 +1,26 @@
-import type { StageChange } from '@tracker/domain';
+import type { EmailLog, StageChange } from '@tracker/domain';
 import type { Observable } from 'rxjs';
 import sql from 'sql-template-tag';
 
 import type { RecordStore } from '../store/record-store.ts';
 
-export type TimelineEntry = StageChange;
+/** `reporterName` is null when the reporter has been deleted. */
+export type TimelineEntry = StageChange | (EmailLog & { reporterName: string | null });
 
 /** Newest first. */
 export function observeIssueTimeline(store: RecordStore, issueId: string, limit: number): Observable<TimelineEntry[]> {
-  return store.observeQuery(['stage_changes'], () =>
-    store.findRecords('stage_changes', sql`WHERE issue_id = ${issueId} ORDER BY at DESC, row_id DESC LIMIT ${limit}`),
-  );
+  return store.observeQuery(['stage_changes', 'email_logs', 'reporters'], async () => {
+    const records = await store.selectRecords<StageChange | EmailLog>(sql`
+      SELECT document, row_id, at AS occurred_at FROM stage_changes WHERE issue_id = ${issueId}
+      UNION ALL SELECT document, row_id, sent_at FROM email_logs WHERE issue_id = ${issueId}
+      ORDER BY occurred_at DESC, row_id DESC LIMIT ${limit}`);
+
+    const reporterIds = records.flatMap((record) => (record.type === 'email_logs' ? (record.reporterId ?? []) : []));
+    const reporters = await store.findRecordsByIds('reporters', reporterIds);
+    return records.map((record) =>
+      record.type === 'email_logs'
+        ? { ...record, reporterName: reporters.find(({ id }) => id === record.reporterId)?.name ?? null }
+        : record,
+    );
+  });
 }

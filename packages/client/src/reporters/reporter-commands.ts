@@ -17,3 +17,14 @@ export function updateReporter(
     transaction.updateRecord(await transaction.getRecord('reporters', reporterId), changes),
   );
 }
+
+/** Records one sent message as an EmailLog on each issue that it covers. */
+export function logEmail(
+  store: RecordStore,
+  { reporterId, issueIds, subject }: { reporterId: string; issueIds: string[]; subject: string },
+): Promise<void> {
+  return store.runTransaction((transaction) => {
+    for (const issueId of issueIds)
+      transaction.insertRecord('email_logs', { issueId, reporterId, subject, sentAt: transaction.timestamp });
+  });
+}

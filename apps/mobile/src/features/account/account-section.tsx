@@ -1,4 +1,4 @@
-import { countUnsyncedRecords } from '@tracker/client';
+import { countUnsyncedRecords, eraseStoredFiles, getStoredFileUris } from '@tracker/client';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../data/session-context.ts';
@@ -10,14 +10,16 @@ import { useWriteRunner } from '../../ui/use-write-runner.ts';
 
 export function AccountSection(): ReactNode {
   const { store, sessionManager } = useSession();
-  const { showAlert } = useServices();
+  const { showAlert, fileStore } = useServices();
   const runWrite = useWriteRunner();
 
   async function confirmErasure(): Promise<boolean> {
     const { pendingCount, rejectedCount } = await countUnsyncedRecords(store);
+    const changesText = formatCount(pendingCount + rejectedCount, 'pending change');
+    const filesText = formatCount((await getStoredFileUris(store, fileStore)).size, 'attachment file');
     const isConfirmed = await showAlert({
       title: "Erase this device's data?",
-      message: `Only on this device, and lost for good: ${formatCount(pendingCount + rejectedCount, 'pending change')}.`,
+      message: `Only on this device, and lost for good: ${changesText} and ${filesText}.`,
       actions: [{ label: 'Erase', value: true, isDestructive: true }],
       cancelLabel: 'Cancel',
     });
@@ -35,6 +37,8 @@ export function AccountSection(): ReactNode {
       cancelLabel: 'Cancel',
     });
     if (choice === null || (choice === 'erase' && !(await confirmErasure()))) return;
+    // The files go first, because the database holds the name of their directory.
+    if (choice === 'erase') await eraseStoredFiles(store, fileStore);
     await sessionManager.signOut({ eraseData: choice === 'erase' });
   }
 

@@ -1,3 +1,15 @@
 import type { FeatureRoutes } from '../../navigation/route-types.ts';
+import { AttachmentsScreen } from './attachments-screen.tsx';
+import { PasteTextScreen } from './paste-text-screen.tsx';
 
-export const attachmentRoutes: FeatureRoutes = { screens: {}, editors: {} };
+declare module '../../navigation/route-types.ts' {
+  interface RouteParameters {
+    Attachments: { issueId: string };
+    PasteText: { issueId: string };
+  }
+}
+
+export const attachmentRoutes: FeatureRoutes = {
+  screens: { Attachments: AttachmentsScreen },
+  editors: { PasteText: PasteTextScreen },
+};

@@ -47,7 +47,7 @@ export function IssueDetailScreen({ navigation, route }: ScreenProps<'IssueDetai
             <Section title="History" />
           </>
         }
-        emptyState={<EmptySection text="Stage changes will appear here." />}
+        emptyState={<EmptySection text="Stage changes and e-mails will appear here." />}
         onRefresh={refreshRecords}
       />
     </>

@@ -9,7 +9,7 @@ import { EditorLoader } from '../records/editor-loader.tsx';
 import { IssueForm } from './issue-form.tsx';
 
 export function IssueEditScreen({ navigation, route }: ScreenProps<'IssueEdit'>): ReactNode {
-  const { issueId, versionId = null } = route.params;
+  const { issueId, reporterId, versionId = null } = route.params;
   const kinds = useLiveQuery(observeIssueKinds);
   const lastUsedProjectId = useLiveQuery(observeLastUsedProjectId);
   if (kinds === undefined || lastUsedProjectId === undefined) return <LoadingState />;
@@ -21,7 +21,14 @@ export function IssueEditScreen({ navigation, route }: ScreenProps<'IssueEdit'>)
       renderForm={(issue) => {
         const projectId = issue?.projectId ?? route.params.projectId ?? lastUsedProjectId;
         if (projectId !== null)
-          return <IssueForm issue={issue} kinds={kinds} newIssueDefaults={{ projectId, versionId }} />;
+          return (
+            <IssueForm
+              issue={issue}
+              kinds={kinds}
+              newIssueDefaults={{ projectId, versionId }}
+              selectedReporterId={reporterId}
+            />
+          );
         return (
           <EmptyState
             icon={FolderKanban}

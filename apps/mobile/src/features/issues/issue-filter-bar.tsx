@@ -1,5 +1,5 @@
 import { type IssueFilter, observeIssueKinds, observeVersionChoices } from '@tracker/client';
-import { STAGES } from '@tracker/domain';
+import { type Stage, STAGES } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -17,6 +17,10 @@ const STATE_OPTIONS: Option<'open' | 'closed'>[] = [
   { value: 'closed', label: 'Closed' },
 ];
 
+function getStageState(stage: Stage): IssueFilter['state'] {
+  return stage === 'closed' ? 'closed' : 'open';
+}
+
 export function IssueFilterBar({
   filter,
   onChange,
@@ -29,6 +33,16 @@ export function IssueFilterBar({
   const projectOptions = useProjectOptions(filter.projectId);
   const kinds = useLiveQuery(observeIssueKinds) ?? [];
   const versions = useLiveQuery(observeVersionChoices, filter.projectId ?? null) ?? [];
+
+  // A stage implies its state, and the opposite state would match nothing, so the later choice wins.
+  function changeState(state: IssueFilter['state']): void {
+    const excludesStage = state && filter.stage && state !== getStageState(filter.stage);
+    onChange(excludesStage ? { state, stage: undefined } : { state });
+  }
+
+  function changeStage(stage: Stage | undefined): void {
+    onChange(stage && filter.state ? { stage, state: getStageState(stage) } : { stage });
+  }
 
   return (
     <ScrollView
@@ -43,7 +57,7 @@ export function IssueFilterBar({
         anyLabel="Open and closed"
         options={STATE_OPTIONS}
         value={filter.state}
-        onChange={(state) => onChange({ state })}
+        onChange={changeState}
       />
       <FilterPill
         title="Project"
@@ -64,8 +78,7 @@ export function IssueFilterBar({
         anyLabel="All stages"
         options={STAGES.map((stage) => ({ value: stage, label: getStageName(stage), icon: STAGE_STYLES[stage].icon }))}
         value={filter.stage}
-        // A stage implies its state, and the opposite state would match nothing.
-        onChange={(stage) => onChange(stage ? { stage, state: stage === 'closed' ? 'closed' : 'open' } : { stage })}
+        onChange={changeStage}
       />
       {hasVersions && (
         <FilterPill

@@ -1,9 +1,8 @@
-import { createIssue, observeVersions, updateIssue } from '@tracker/client';
-import { type Issue, issueFieldsSchema, type IssueKind, PRIORITIES } from '@tracker/domain';
-import type { ReactNode } from 'react';
+import { observeVersions } from '@tracker/client';
+import { type Issue, type IssueKind, PRIORITIES } from '@tracker/domain';
+import { type ReactNode, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { ChoiceField } from '../../ui/form/choice-field.tsx';
@@ -12,17 +11,10 @@ import { PickerField } from '../../ui/form/picker-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { useProjectOptions } from '../projects/use-project-options.ts';
+import { ReporterField } from '../reporters/reporter-field.tsx';
+import { useIssueSaver } from './use-issue-saver.ts';
 import { VERSION_STATUS_STYLES } from '../versions/version-status.ts';
 import { PRIORITY_STYLES } from './issue-styles.ts';
-
-const issueFormSchema = issueFieldsSchema.pick({
-  projectId: true,
-  title: true,
-  kindId: true,
-  priority: true,
-  versionId: true,
-  description: true,
-});
 
 const PRIORITY_OPTIONS = PRIORITIES.map((priority) => ({ value: priority, label: PRIORITY_STYLES[priority].label }));
 
@@ -30,15 +22,29 @@ interface IssueFormProps {
   issue: Issue | null;
   kinds: IssueKind[];
   newIssueDefaults: Pick<Issue, 'projectId' | 'versionId'>;
+  /** Becomes the form's reporter whenever it changes. */
+  selectedReporterId: string | undefined;
 }
 
-export function IssueForm({ issue, kinds, newIssueDefaults }: IssueFormProps): ReactNode {
-  const store = useStore();
+export function IssueForm({ issue, kinds, newIssueDefaults, selectedReporterId }: IssueFormProps): ReactNode {
+  const { schema, saveIssue } = useIssueSaver(issue);
   const hasVersions = useFeature('versions');
   const form = useEditorForm(
-    issueFormSchema,
-    issue ?? { ...newIssueDefaults, title: '', kindId: kinds[0]?.id, priority: 'normal', description: '' },
+    schema,
+    issue ?? {
+      ...newIssueDefaults,
+      title: '',
+      kindId: kinds[0]?.id,
+      priority: 'normal',
+      reporterId: null,
+      description: '',
+    },
   );
+  const { setValue } = form;
+  useEffect(() => {
+    if (selectedReporterId) setValue('reporterId', selectedReporterId, { shouldDirty: true });
+  }, [selectedReporterId, setValue]);
+
   const projectId = useWatch({ control: form.control, name: 'projectId' });
   const projectOptions = useProjectOptions(projectId);
   const versions = useLiveQuery(observeVersions, projectId) ?? [];
@@ -49,11 +55,7 @@ export function IssueForm({ issue, kinds, newIssueDefaults }: IssueFormProps): R
   }));
 
   return (
-    <FormScreen
-      title={issue ? `Edit #${issue.number}` : 'New issue'}
-      form={form}
-      onSave={(values, changes) => (issue ? updateIssue(store, issue.id, changes) : createIssue(store, values))}
-    >
+    <FormScreen title={issue ? `Edit #${issue.number}` : 'New issue'} form={form} onSave={saveIssue}>
       <TextField
         control={form.control}
         name="title"
@@ -67,7 +69,7 @@ export function IssueForm({ issue, kinds, newIssueDefaults }: IssueFormProps): R
           name="projectId"
           label="Project"
           options={projectOptions}
-          onChange={() => form.setValue('versionId', null)}
+          onChange={() => setValue('versionId', null)}
         />
       )}
       <ChoiceField
@@ -80,6 +82,7 @@ export function IssueForm({ issue, kinds, newIssueDefaults }: IssueFormProps): R
       {hasVersions && (
         <PickerField control={form.control} name="versionId" label="Version" options={versionOptions} isOptional />
       )}
+      <ReporterField control={form.control} name="reporterId" label="Reporter" />
       <TextField control={form.control} name="description" label="Description" multiline />
     </FormScreen>
   );

@@ -1,39 +1,34 @@
 import type { IssueDetail } from '@tracker/client';
-import Tag from 'lucide-react-native/icons/tag';
+import { formatEmailSubject } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFeature } from '../../data/settings-context.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Chip, ChipGroup } from '../../ui/chip.tsx';
+import { AttachmentsSection } from '../attachments/attachments-section.tsx';
+import { IssueReporterCard } from '../reporters/issue-reporter-card.tsx';
 import { StageStepper } from '../stages/stage-stepper.tsx';
-import { getKindIcon, PRIORITY_STYLES } from './issue-styles.ts';
+import { IssueHeading } from './issue-heading.tsx';
 
 /** The part of Issue Detail above the history. */
-export function IssueOverview({ issue, project, kind, version, stageEnteredAt }: IssueDetail): ReactNode {
-  const hasVersions = useFeature('versions');
+export function IssueOverview(detail: IssueDetail): ReactNode {
+  const { issue, project, reporter, stageEnteredAt } = detail;
+  const hasAttachments = useFeature('attachments');
+  const version = useFeature('versions') ? detail.version : null;
+  const emailSubject = project ? formatEmailSubject(project.name, version?.label ?? null, issue.title) : issue.title;
+
   return (
     <View style={styles.overview}>
-      <View>
-        <AppText variant="caption" color="textSecondary">
-          {project?.name} #{issue.number}
-        </AppText>
-        <AppText role="heading" variant="title" selectable>
-          {issue.title}
-        </AppText>
-      </View>
-      <ChipGroup>
-        {kind && <Chip label={kind.name} icon={getKindIcon(kind.id)} />}
-        <Chip {...PRIORITY_STYLES[issue.priority]} />
-        {hasVersions && version && <Chip label={version.label} icon={Tag} isMonospace />}
-      </ChipGroup>
+      <IssueHeading {...detail} version={version} />
       <StageStepper issue={issue} stageEnteredAt={stageEnteredAt} />
       {issue.description !== '' && (
         <Card>
           <AppText selectable>{issue.description}</AppText>
         </Card>
       )}
+      {reporter && <IssueReporterCard issueId={issue.id} reporter={reporter} subject={emailSubject} />}
+      {hasAttachments && <AttachmentsSection issueId={issue.id} />}
     </View>
   );
 }

@@ -9,8 +9,8 @@ declare module '../../navigation/route-types.ts' {
     Issues: undefined;
     ProjectIssues: { projectId: string };
     IssueDetail: { issueId: string };
-    /** `projectId` and `versionId` are the defaults of a new issue. */
-    IssueEdit: { issueId?: string; projectId?: string; versionId?: string };
+    /** `projectId` and `versionId` are the defaults of a new issue. Setting `reporterId` selects that reporter. */
+    IssueEdit: { issueId?: string; projectId?: string; versionId?: string; reporterId?: string };
     IssueClose: { issueId: string };
   }
 }

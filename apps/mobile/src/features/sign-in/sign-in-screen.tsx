@@ -1,29 +1,24 @@
 import type { SessionManager } from '@tracker/client';
-import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
 import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import appIcon from '../../../assets/icon.png';
 import { Screen } from '../../ui/screen.tsx';
 import { useServices } from '../../ui/services-context.ts';
-import { useColors } from '../../ui/theme.ts';
 import { getSignInFailureCause } from './sign-in-errors.ts';
 import { CodeStep, EmailStep } from './sign-in-steps.tsx';
 
 type Step = { name: 'start' } | { name: 'email'; email: string } | { name: 'code'; email: string; challengeId: string };
 
 function AppIdentity(): ReactNode {
-  const colors = useColors();
   return (
     <View style={styles.identity}>
-      <View style={[styles.logo, { backgroundColor: colors.accent }]}>
-        <Icon source={CircleCheckBig} color="onAccent" size={36} />
-      </View>
+      <Image aria-hidden source={appIcon} style={styles.logo} />
       <AppText role="heading" variant="title">
         Solo Tracker
       </AppText>
@@ -110,6 +105,6 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { flexGrow: 1, justifyContent: 'center' },
   identity: { alignItems: 'center', gap: 8, marginBottom: 20 },
-  logo: { width: 72, height: 72, borderRadius: 20, alignItems: 'center', justifyContent: 'center', marginBottom: 8 },
+  logo: { width: 72, height: 72, borderRadius: 16, marginBottom: 8 },
   centered: { textAlign: 'center', maxWidth: 320 },
 });

@@ -45,7 +45,14 @@ export function TextField<Values extends FieldValues>({
         autoCorrect={!isCode}
         {...(onNext && { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
         {...inputProps}
-        style={[styles.input, colorStyle, inputProps.multiline && styles.multiline, isCode && styles.code, style]}
+        style={[
+          styles.input,
+          colorStyle,
+          inputProps.multiline && styles.multiline,
+          error && styles.invalid,
+          isCode && styles.code,
+          style,
+        ]}
       />
     </FieldFrame>
   );
@@ -61,5 +68,7 @@ const styles = StyleSheet.create({
     fontSize: 16,
   },
   multiline: { minHeight: 128, textAlignVertical: 'top' },
+  // Keeps the error message in view beneath a text that is many screens long.
+  invalid: { maxHeight: 240 },
   code: { fontFamily: MONOSPACE_FONT },
 });

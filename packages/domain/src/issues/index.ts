@@ -1,0 +1,3 @@
+export * from './attachment-limits.ts';
+export * from './email-messages.ts';
+export * from './file-types.ts';
