@@ -5,10 +5,10 @@ import { App } from '@tracker/mobile/app';
 import type { Services } from '@tracker/mobile/services';
 import { registerRootComponent } from 'expo';
 
-import { isForeground$, isOnline$ } from './src/browser-signals.ts';
-import { ButtonMenu, DatePicker, RowMenu, showAlert } from './src/browser-ui.tsx';
 import { MediaThumbnail, pickFiles, pickMedia, viewFile } from './src/browser-files.tsx';
 import { composeEmail } from './src/browser-mail.ts';
+import { isForeground$, isOnline$ } from './src/browser-signals.ts';
+import { ButtonMenu, DatePicker, RowMenu, showAlert } from './src/browser-ui.tsx';
 import { fileStore } from './src/file-store.ts';
 import { keychain } from './src/keychain.ts';
 import { sqliteDriver } from './src/sqlite-driver.ts';

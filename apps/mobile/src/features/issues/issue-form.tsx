@@ -12,9 +12,9 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { useProjectOptions } from '../projects/use-project-options.ts';
 import { ReporterField } from '../reporters/reporter-field.tsx';
-import { useIssueSaver } from './use-issue-saver.ts';
 import { VERSION_STATUS_STYLES } from '../versions/version-status.ts';
 import { PRIORITY_STYLES } from './issue-styles.ts';
+import { useIssueSaver } from './use-issue-saver.ts';
 
 const PRIORITY_OPTIONS = PRIORITIES.map((priority) => ({ value: priority, label: PRIORITY_STYLES[priority].label }));
 

@@ -7,6 +7,7 @@ import { useFeature } from '../../data/settings-context.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Card } from '../../ui/card.tsx';
 import { AttachmentsSection } from '../attachments/attachments-section.tsx';
+import { LinkedJournalSection } from '../journal/linked-journal-section.tsx';
 import { IssueReporterCard } from '../reporters/issue-reporter-card.tsx';
 import { StageStepper } from '../stages/stage-stepper.tsx';
 import { IssueHeading } from './issue-heading.tsx';
@@ -29,6 +30,7 @@ export function IssueOverview(detail: IssueDetail): ReactNode {
       )}
       {reporter && <IssueReporterCard issueId={issue.id} reporter={reporter} subject={emailSubject} />}
       {hasAttachments && <AttachmentsSection issueId={issue.id} />}
+      <LinkedJournalSection issueId={issue.id} />
     </View>
   );
 }

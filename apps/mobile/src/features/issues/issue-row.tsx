@@ -48,9 +48,9 @@ export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps
   const getStageName = useStageNames();
   const actions = useIssueActions(issue);
   const priority = PRIORITY_STYLES[issue.priority];
-  const reference =
-    variant === 'list' && issue.projectName ? `${issue.projectName} #${issue.number}` : `#${issue.number}`;
-  const subtitle = joinDetails(reference, issue.kindName);
+  const projectName = variant === 'list' ? issue.projectName : null;
+  const details = joinDetails(`#${issue.number}`, issue.kindName);
+  const subtitle = projectName ? `${projectName} ${details}` : details;
 
   return (
     <ActionableRow
@@ -62,15 +62,23 @@ export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps
       <Icon source={getKindIcon(issue.kindId)} />
       <View style={styles.content}>
         <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={3}>
+          <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
             {issue.title}
           </AppText>
           {issue.priority !== 'normal' && <Icon source={priority.icon} color={priority.color} />}
         </View>
         <View style={styles.detailLine}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
-            {subtitle}
-          </AppText>
+          {/* Separate texts, so that a long or right-to-left name neither hides nor reorders the number. */}
+          <View style={styles.subtitle}>
+            {projectName !== null && (
+              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                {projectName}
+              </AppText>
+            )}
+            <AppText variant="caption" color="textSecondary">
+              {details}
+            </AppText>
+          </View>
           {variant === 'list' && <StageChip stage={issue.stage} />}
         </View>
       </View>
@@ -81,6 +89,8 @@ export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },
   content: { flex: 1, gap: 4 },
-  titleLine: { flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
-  detailLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  titleLine: { flexDirection: 'row', gap: 8 },
+  title: { flex: 1 },
+  detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+  subtitle: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
 });

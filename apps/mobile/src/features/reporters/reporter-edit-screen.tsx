@@ -1,7 +1,8 @@
 import { CommonActions } from '@react-navigation/native';
 import { createReporter, updateReporter } from '@tracker/client';
-import { type NewFields, type Reporter, reporterFieldsSchema } from '@tracker/domain';
+import { emailAddressSchema, type NewFields, type Reporter, reporterFieldsSchema } from '@tracker/domain';
 import type { ReactNode } from 'react';
+import * as z from 'zod';
 
 import { useStore } from '../../data/session-context.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
@@ -11,11 +12,16 @@ import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 
+const reporterFormSchema = reporterFieldsSchema.extend({
+  // A blank field means no address.
+  email: z.preprocess((text: string | null) => text?.trim() || null, emailAddressSchema.nullable()),
+});
+
 function ReporterForm({ reporter, resultRouteKey }: { reporter: Reporter | null; resultRouteKey?: string }): ReactNode {
   const store = useStore();
   const navigation = useAppNavigation();
   const getDeletion = useRecordDeletion('reporters');
-  const form = useEditorForm(reporterFieldsSchema, reporter ?? { name: '', email: null, notes: '' });
+  const form = useEditorForm(reporterFormSchema, reporter ?? { name: '', email: null, notes: '' });
 
   async function saveNewReporter(fields: NewFields<'reporters'>): Promise<void> {
     const { id: reporterId } = await createReporter(store, fields);

@@ -4,10 +4,10 @@ import { Image, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { toast } from 'sonner-native';
 
+import appIcon from '../../../assets/icon.png';
 import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
-import appIcon from '../../../assets/icon.png';
 import { Screen } from '../../ui/screen.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { getSignInFailureCause } from './sign-in-errors.ts';
