@@ -1,4 +1,8 @@
 import { attachmentRoutes } from '../features/attachments/routes.ts';
+import { buildRoutes } from '../features/builds/routes.ts';
+import { deliverableRoutes } from '../features/deliverables/routes.ts';
+import { dependencyRoutes } from '../features/dependencies/routes.ts';
+import { environmentRoutes } from '../features/environments/routes.ts';
 import { issueRoutes } from '../features/issues/routes.ts';
 import { journalRoutes } from '../features/journal/routes.ts';
 import { projectRoutes } from '../features/projects/routes.ts';
@@ -12,6 +16,10 @@ export const FEATURE_ROUTES: FeatureRoutes[] = [
   syncRoutes,
   reporterRoutes,
   attachmentRoutes,
+  buildRoutes,
+  deliverableRoutes,
+  dependencyRoutes,
+  environmentRoutes,
   issueRoutes,
   journalRoutes,
   projectRoutes,

@@ -1,6 +1,6 @@
 import { type RuleViolation, RuleViolationError } from '@tracker/domain';
 
-const VIOLATION_MESSAGES: Record<RuleViolation, string> = {
+export const VIOLATION_MESSAGES: Record<RuleViolation, string> = {
   stage_skip_disabled: 'Issues move one stage at a time while stage skipping is off.',
   resolution_required: 'Choose a resolution',
   record_not_found: 'This item has been deleted, possibly on another device.',

@@ -1,4 +1,10 @@
-import { type IssueKind, type Settings, SETTINGS_ID } from '@tracker/domain';
+import {
+  findKindDeletionViolation,
+  type IssueKind,
+  type IssueKindViolation,
+  type Settings,
+  SETTINGS_ID,
+} from '@tracker/domain';
 import type { Observable } from 'rxjs';
 import sql from 'sql-template-tag';
 
@@ -19,4 +25,23 @@ export function getIssueKinds(reader: RecordReader): Promise<IssueKind[]> {
 
 export function observeIssueKinds(store: RecordStore): Observable<IssueKind[]> {
   return store.observeQuery(['issue_kinds'], () => getIssueKinds(store));
+}
+
+export interface IssueKindSummary extends Pick<IssueKind, 'id' | 'name'> {
+  issueCount: number;
+}
+
+export function observeIssueKindSummaries(store: RecordStore): Observable<IssueKindSummary[]> {
+  return store.observeQuery(['issue_kinds', 'issues'], () =>
+    store.executeSql<IssueKindSummary>(sql`
+      SELECT id, name, coalesce(issue_count, 0) AS issueCount FROM issue_kinds
+      LEFT JOIN (SELECT kind_id, count(*) AS issue_count FROM issues GROUP BY kind_id) ON kind_id = id
+      ORDER BY sort_order, id`),
+  );
+}
+
+/** Returns the reason that `deleteIssueKind` would refuse, or null. */
+export async function checkIssueKindDeletion(reader: RecordReader, kindId: string): Promise<IssueKindViolation | null> {
+  const issueCount = await reader.countRecords('issues', sql`WHERE kind_id = ${kindId}`);
+  return findKindDeletionViolation(issueCount, await reader.countRecords('issue_kinds'));
 }

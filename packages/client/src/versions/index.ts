@@ -1,2 +1,3 @@
+export * from './release-queries.ts';
 export * from './version-commands.ts';
 export * from './version-queries.ts';

@@ -17,7 +17,11 @@ import { Screen } from '../../ui/screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { LoadingState } from '../../ui/status-views.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { DeliverablesSection } from '../deliverables/deliverable-lists.tsx';
+import { DependenciesSection } from '../dependencies/dependency-lists.tsx';
+import { EnvironmentsSection } from '../environments/environment-lists.tsx';
 import { ProjectIssuesRow } from '../issues/project-issues-row.tsx';
+import { LinkedJournalSection } from '../journal/linked-journal-section.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
 import { VersionsSection } from '../versions/versions-section.tsx';
@@ -53,6 +57,9 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
   const { projectId } = route.params;
   const project = useRecord('projects', projectId);
   const hasVersions = useFeature('versions');
+  const hasEnvironments = useFeature('environments');
+  const hasDeliverables = useFeature('deliverables');
+  const hasDependencies = useFeature('dependencies');
   useCloseOnDeletion(projectId);
 
   if (project === undefined) return <LoadingState />;
@@ -77,6 +84,10 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
       </View>
       <ProjectIssuesRow projectId={projectId} />
       {hasVersions && <VersionsSection projectId={projectId} />}
+      {hasEnvironments && <EnvironmentsSection projectId={projectId} />}
+      {hasDeliverables && <DeliverablesSection projectId={projectId} />}
+      {hasDependencies && <DependenciesSection projectId={projectId} />}
+      <LinkedJournalSection projectId={projectId} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { countDescendants, deleteRecord } from '@tracker/client';
+import { countDescendants, deleteRecord, type RecordStore } from '@tracker/client';
 import type { RecordType } from '@tracker/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
@@ -17,6 +17,8 @@ const RETAINED_DATA_NOTES: Partial<Record<RecordType, string>> = {
   reporters: 'Their issues and logged e-mails are kept.',
 };
 
+type DeleteCommand = (store: RecordStore, id: string) => Promise<void>;
+
 export interface RecordDeletion {
   /** For example "Delete project". */
   label: string;
@@ -27,7 +29,10 @@ export interface RecordDeletion {
 }
 
 /** Returns a function that describes the deletion of one record, which the user knows as `displayName`. */
-export function useRecordDeletion(type: RecordType): (id: string, displayName: string) => RecordDeletion {
+export function useRecordDeletion(
+  type: RecordType,
+  runDeleteCommand: DeleteCommand = (store, id) => deleteRecord(store, type, id),
+): (id: string, displayName: string) => RecordDeletion {
   const { store, localDeletions$ } = useSession();
   const { showAlert } = useServices();
   const runWrite = useWriteRunner();
@@ -43,7 +48,7 @@ export function useRecordDeletion(type: RecordType): (id: string, displayName: s
     });
     if (!isConfirmed) return false;
 
-    const isDeleted = await runWrite(() => deleteRecord(store, type, id));
+    const isDeleted = await runWrite(() => runDeleteCommand(store, id));
     if (isDeleted) localDeletions$.next(id);
     return isDeleted;
   }

@@ -1,19 +1,23 @@
 import { setAllowStageSkip } from '@tracker/client';
+import Shapes from 'lucide-react-native/icons/shapes';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 
 import { useStore } from '../../data/session-context.ts';
 import { useSettings } from '../../data/settings-context.ts';
+import type { ScreenProps } from '../../navigation/route-types.ts';
 import { RowGroup } from '../../ui/card.tsx';
-import { SwitchRow } from '../../ui/list-row.tsx';
+import { ListRow, SwitchRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Section } from '../../ui/section.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { AccountSection } from '../account/account-section.tsx';
 import { SyncSection } from '../sync/sync-section.tsx';
+import { FeaturesSection } from './features-section.tsx';
 
-export function SettingsScreen(): ReactNode {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const store = useStore();
   const settings = useSettings();
   const runWrite = useWriteRunner();
@@ -23,6 +27,8 @@ export function SettingsScreen(): ReactNode {
       <SyncSection />
       <Section title="Issues">
         <RowGroup>
+          <ListRow icon={Shapes} title="Issue kinds" onPress={() => navigation.navigate('IssueKinds')} />
+          <ListRow icon={Users} title="Reporters" onPress={() => navigation.navigate('Reporters')} />
           <SwitchRow
             icon={SkipForward}
             title="Skip stages"
@@ -32,6 +38,7 @@ export function SettingsScreen(): ReactNode {
           />
         </RowGroup>
       </Section>
+      <FeaturesSection />
       <AccountSection />
     </Screen>
   );

@@ -1,84 +1,79 @@
 import { observeIssueList, observeVersionSummary } from '@tracker/client';
+import { getProgress } from '@tracker/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useRefreshHandler } from '../../data/session-context.ts';
-import { useLiveQuery, usePagedQuery } from '../../data/use-live-query.ts';
+import { useLiveQuery } from '../../data/use-live-query.ts';
 import type { ScreenProps } from '../../navigation/route-types.ts';
-import { RowCell } from '../../ui/card.tsx';
+import { Button } from '../../ui/button.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { formatCount } from '../../ui/format.ts';
 import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
-import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
-import { AddButton, EmptySection, Section } from '../../ui/section.tsx';
+import { AddButton, Section } from '../../ui/section.tsx';
 import { LoadingState } from '../../ui/status-views.tsx';
-import { IssueRow } from '../issues/issue-row.tsx';
+import { BuildsSection } from '../builds/build-lists.tsx';
+import { LinkedJournalSection } from '../journal/linked-journal-section.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
-import { StageChip } from '../stages/stage-chip.tsx';
+import { TodoList } from './todo-list.tsx';
 import { VersionOverview } from './version-overview.tsx';
+
+// A longer to-do list continues on its own screen, so that the sections below it stay within reach.
+const MAX_TODO_ROW_COUNT = 25;
 
 export function VersionDetailScreen({ navigation, route }: ScreenProps<'VersionDetail'>): ReactNode {
   const { versionId } = route.params;
   const summary = useLiveQuery(observeVersionSummary, versionId);
-  const issues = usePagedQuery(observeIssueList, { versionId }, 'stage');
+  const issues = useLiveQuery(observeIssueList, { versionId }, 'stage', MAX_TODO_ROW_COUNT);
   const getDeletion = useRecordDeletion('versions');
-  const refreshRecords = useRefreshHandler();
   useCloseOnDeletion(versionId);
 
   if (summary === undefined) return <LoadingState />;
   if (summary === null) return <MissingRecord type="versions" />;
 
   const { projectId, label } = summary.version;
+  const { totalCount } = getProgress(summary.stageCounts);
+  const scope = { projectId, versionId };
   return (
     <>
       <ScreenHeader title="">
-        <IconButton
-          icon={Pencil}
-          label="Edit version"
-          onPress={() => navigation.navigate('VersionEdit', { projectId, versionId })}
-        />
+        <IconButton icon={Pencil} label="Edit version" onPress={() => navigation.navigate('VersionEdit', scope)} />
         <MenuButton icon={Ellipsis} label="Version actions" items={[getDeletion(versionId, label).action]} />
       </ScreenHeader>
-      <ListScreen
-        {...issues}
-        getKey={(issue) => issue.id}
-        getGroupKey={(issue) => issue.stage}
-        renderItem={(issue, position) => (
-          <View style={position.isLast && styles.groupEnd}>
-            {position.isFirst && (
-              <View style={styles.groupHeader}>
-                <StageChip stage={issue.stage} />
-              </View>
-            )}
-            <RowCell {...position}>
-              <IssueRow issue={issue} variant="todo" />
-            </RowCell>
-          </View>
-        )}
+      <TodoList
+        items={issues}
         header={
           <>
             <VersionOverview {...summary} />
             <Section
               title="To-do list"
-              action={
-                <AddButton
-                  label="Add issue"
-                  onPress={() => navigation.navigate('IssueEdit', { projectId, versionId })}
-                />
-              }
+              action={<AddButton label="Add issue" onPress={() => navigation.navigate('IssueEdit', scope)} />}
             />
           </>
         }
-        emptyState={<EmptySection text="Nothing planned yet. Add an issue, or set an issue's version to this one." />}
-        onRefresh={refreshRecords}
+        footer={
+          <View style={styles.footer}>
+            {totalCount > MAX_TODO_ROW_COUNT && (
+              <RowGroup>
+                <Button
+                  label={`See all ${formatCount(totalCount, 'issue')}`}
+                  variant="plain"
+                  onPress={() => navigation.navigate('TodoList', scope)}
+                />
+              </RowGroup>
+            )}
+            <BuildsSection {...scope} />
+            <LinkedJournalSection versionId={versionId} />
+          </View>
+        }
       />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  groupHeader: { alignItems: 'flex-start', marginBottom: 8 },
-  groupEnd: { marginBottom: 12 },
+  footer: { gap: 12 },
 });

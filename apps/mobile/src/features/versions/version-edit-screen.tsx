@@ -1,5 +1,5 @@
-import { createVersion, updateVersion } from '@tracker/client';
-import { type Version, VERSION_STATUSES, versionFieldsSchema } from '@tracker/domain';
+import { createVersion, releaseVersion, updateVersion, type VersionChanges } from '@tracker/client';
+import { getCalendarDate, type NewFields, type Version, VERSION_STATUSES, versionFieldsSchema } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
@@ -10,8 +10,10 @@ import { DateField } from '../../ui/form/date-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
+import { useServices } from '../../ui/services-context.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { useReleaseWarning } from './release-warning.tsx';
 import { VERSION_STATUS_STYLES } from './version-status.ts';
 
 const STATUS_OPTIONS = VERSION_STATUSES.map((status) => ({
@@ -21,6 +23,8 @@ const STATUS_OPTIONS = VERSION_STATUSES.map((status) => ({
 
 function VersionForm({ projectId, version }: { projectId: string; version: Version | null }): ReactNode {
   const store = useStore();
+  const { clock } = useServices();
+  const { warning, confirmRelease } = useReleaseWarning();
   const getDeletion = useRecordDeletion('versions');
   const form = useEditorForm(
     versionFieldsSchema,
@@ -28,11 +32,25 @@ function VersionForm({ projectId, version }: { projectId: string; version: Versi
   );
   const status = useWatch({ control: form.control, name: 'status' });
 
+  function resetReleaseDate(selectedStatus: string): void {
+    const releasedAt = form.getValues('releasedAt') ?? version?.releasedAt ?? getCalendarDate(clock.getTime());
+    form.setValue('releasedAt', selectedStatus === 'released' ? releasedAt : null, { shouldDirty: true });
+  }
+
+  async function saveVersion(values: NewFields<'versions'>, changes: VersionChanges): Promise<Version | false> {
+    if (!version) return createVersion(store, values);
+    if (changes.status !== 'released') return updateVersion(store, version.id, changes);
+
+    const decision = await confirmRelease({ ...version, label: values.label });
+    return decision ? releaseVersion(store, version.id, { ...decision, changes }) : false;
+  }
+
   return (
     <FormScreen
       title={version ? 'Edit version' : 'New version'}
       form={form}
-      onSave={(values, changes) => (version ? updateVersion(store, version.id, changes) : createVersion(store, values))}
+      onSave={saveVersion}
+      confirmation={warning}
       violationFields={{ version_label_duplicate: 'label' }}
       deleteAction={version && getDeletion(version.id, version.label)}
     >
@@ -42,10 +60,17 @@ function VersionForm({ projectId, version }: { projectId: string; version: Versi
         label="Label"
         placeholder="1.0"
         isCode
-        autoFocus
+        // The fields mount again after the release warning, which must not bring up the keyboard.
+        autoFocus={status !== 'released'}
         onNext={() => form.setFocus('notes')}
       />
-      <ChoiceField control={form.control} name="status" label="Status" options={STATUS_OPTIONS} />
+      <ChoiceField
+        control={form.control}
+        name="status"
+        label="Status"
+        options={STATUS_OPTIONS}
+        onChange={resetReleaseDate}
+      />
       <DateField control={form.control} name="targetDate" label="Target date" isOptional />
       {status === 'released' && <DateField control={form.control} name="releasedAt" label="Release date" />}
       <TextField control={form.control} name="notes" label="Release notes" multiline />

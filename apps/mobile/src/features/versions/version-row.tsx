@@ -12,9 +12,12 @@ import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { formatProgress } from './progress-bar.tsx';
 import { VERSION_STATUS_STYLES } from './version-status.ts';
 
-export function formatVersionDate({ releasedAt, targetDate }: Version, currentTime: number): string | null {
-  if (releasedAt) return `Released ${formatCalendarDate(releasedAt, currentTime)}`;
-  return targetDate && `Due ${formatCalendarDate(targetDate, currentTime)}`;
+/** Returns the release date and the target date, in that order, where the version has them. */
+export function formatVersionDates({ releasedAt, targetDate }: Version, currentTime: number): string[] {
+  return [
+    releasedAt && `Released ${formatCalendarDate(releasedAt, currentTime)}`,
+    targetDate && `Due ${formatCalendarDate(targetDate, currentTime)}`,
+  ].filter((text) => text !== null);
 }
 
 export function VersionRow({ version, stageCounts }: VersionSummary): ReactNode {
@@ -28,7 +31,7 @@ export function VersionRow({ version, stageCounts }: VersionSummary): ReactNode 
       title={version.label}
       isMonospace
       subtitle={joinDetails(
-        formatVersionDate(version, clock.getTime()),
+        formatVersionDates(version, clock.getTime())[0],
         isUnreleased(version) && formatProgress(stageCounts),
       )}
       trailing={<Chip {...VERSION_STATUS_STYLES[version.status]} />}

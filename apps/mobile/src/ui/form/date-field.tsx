@@ -1,4 +1,4 @@
-import { getCalendarDate } from '@tracker/domain';
+import { getCalendarDate, replaceCalendarDate } from '@tracker/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
@@ -9,6 +9,40 @@ import { IconButton } from '../icon-button.tsx';
 import { useServices } from '../services-context.ts';
 import { FieldButton } from './field-button.tsx';
 import { FieldFrame, type FieldProps } from './field-frame.tsx';
+
+interface DateButtonProps {
+  label: string;
+  date: string | null;
+  onSelect(date: string): void;
+  onClear?(): void;
+}
+
+function DateButton({ label, date, onSelect, onClear }: DateButtonProps): ReactNode {
+  const { DatePicker, clock } = useServices();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <FieldButton
+        label={label}
+        valueText={date ? formatCalendarDate(date, clock.getTime()) : undefined}
+        icon={Calendar}
+        onPress={() => setIsOpen(true)}
+        trailing={
+          onClear &&
+          date !== null && <IconButton icon={X} label={`Clear ${label}`} color="textSecondary" onPress={onClear} />
+        }
+      />
+      {isOpen && (
+        <DatePicker
+          title={label}
+          initialDate={date ?? getCalendarDate(clock.getTime())}
+          onSelect={onSelect}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
 interface DateFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   isOptional?: boolean;
@@ -21,33 +55,29 @@ export function DateField<Values extends FieldValues>({
   label,
   isOptional,
 }: DateFieldProps<Values>): ReactNode {
-  const { DatePicker, clock } = useServices();
   const { field, fieldState } = useController({ control, name });
-  const [isOpen, setIsOpen] = useState(false);
-  const date: string | null = field.value;
-
   return (
     <FieldFrame label={label} errorMessage={fieldState.error?.message}>
-      <FieldButton
+      <DateButton
         label={label}
-        valueText={date ? formatCalendarDate(date, clock.getTime()) : undefined}
-        icon={Calendar}
-        onPress={() => setIsOpen(true)}
-        trailing={
-          isOptional &&
-          date !== null && (
-            <IconButton icon={X} label={`Clear ${label}`} color="textSecondary" onPress={() => field.onChange(null)} />
-          )
-        }
+        date={field.value}
+        onSelect={field.onChange}
+        onClear={isOptional ? () => field.onChange(null) : undefined}
       />
-      {isOpen && (
-        <DatePicker
-          title={label}
-          initialDate={date ?? getCalendarDate(clock.getTime())}
-          onSelect={field.onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+    </FieldFrame>
+  );
+}
+
+/** Edits the local date of an ISO timestamp, and keeps its time of day. */
+export function TimestampField<Values extends FieldValues>({ control, name, label }: FieldProps<Values>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame label={label} errorMessage={fieldState.error?.message}>
+      <DateButton
+        label={label}
+        date={getCalendarDate(new Date(field.value))}
+        onSelect={(date) => field.onChange(replaceCalendarDate(field.value, date))}
+      />
     </FieldFrame>
   );
 }

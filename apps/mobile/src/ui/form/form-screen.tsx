@@ -20,6 +20,8 @@ interface FormScreenProps<Values extends FieldValues> {
   violationFields?: Partial<Record<RuleViolation, Path<Values>>>;
   /** The screen closes when `onDelete` resolves with true. */
   deleteAction?: { label: string; onDelete(): Promise<boolean> } | null;
+  /** Replaces the fields and Save while `onSave` waits for the user's answer. The form keeps its values. */
+  confirmation?: ReactNode;
   children: ReactNode;
 }
 
@@ -57,6 +59,7 @@ export function FormScreen<Values extends FieldValues>({
   onSave,
   violationFields,
   deleteAction,
+  confirmation,
   children,
 }: FormScreenProps<Values>): ReactNode {
   const { playHaptic } = useServices();
@@ -92,6 +95,7 @@ export function FormScreen<Values extends FieldValues>({
     if (await deleteAction?.onDelete()) closeScreen();
   }
 
+  if (confirmation) return confirmation;
   return (
     <Screen>
       <ScreenHeader title={title}>

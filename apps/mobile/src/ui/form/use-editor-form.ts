@@ -12,6 +12,11 @@ function getValidationMessage(issue: z.core.$ZodRawIssue): string {
   return "This value isn't valid";
 }
 
+/** The transform of an optional text field, which holds an empty string once the user clears it. */
+export function convertBlankToNull(text: string | null): string | null {
+  return text?.trim() || null;
+}
+
 /** A form validated by a domain schema. `initialValues` are read once, so a remote change never replaces typed text. */
 export function useEditorForm<Values extends FieldValues>(
   schema: z.ZodType<Values, FieldValues>,

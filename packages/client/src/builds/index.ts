@@ -1,0 +1,2 @@
+export * from './build-commands.ts';
+export * from './build-queries.ts';

@@ -1,0 +1,2 @@
+export * from './deliverable-commands.ts';
+export * from './deliverable-queries.ts';

@@ -1,0 +1,2 @@
+export * from './dependency-commands.ts';
+export * from './dependency-queries.ts';

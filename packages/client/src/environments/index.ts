@@ -1,0 +1,2 @@
+export * from './environment-commands.ts';
+export * from './environment-queries.ts';

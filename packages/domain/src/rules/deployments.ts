@@ -1,0 +1,30 @@
+import type { Deployment } from '../records/index.ts';
+
+/** A deployment as the editor of its build holds it. */
+export type DeploymentDraft = Pick<Deployment, 'id' | 'environmentId' | 'deployedAt' | 'note'>;
+
+export interface DeploymentChanges {
+  added: DeploymentDraft[];
+  updated: { id: string; changes: Partial<DeploymentDraft> }[];
+  removedIds: string[];
+}
+
+const EDITABLE_FIELDS = ['environmentId', 'deployedAt', 'note'] as const;
+
+/** Returns only what the user edited, so that saving keeps what another device changed meanwhile. */
+export function diffDeployments(initialDrafts: DeploymentDraft[], editedDrafts: DeploymentDraft[]): DeploymentChanges {
+  const initialDraftsById = new Map(initialDrafts.map((draft) => [draft.id, draft]));
+  const editedIds = new Set(editedDrafts.map((draft) => draft.id));
+
+  const updated = editedDrafts.flatMap((draft) => {
+    const initialDraft = initialDraftsById.get(draft.id);
+    const changedFields = EDITABLE_FIELDS.filter((field) => initialDraft && initialDraft[field] !== draft[field]);
+    if (changedFields.length === 0) return [];
+    return { id: draft.id, changes: Object.fromEntries(changedFields.map((field) => [field, draft[field]])) };
+  });
+  return {
+    added: editedDrafts.filter((draft) => !initialDraftsById.has(draft.id)),
+    updated,
+    removedIds: [...initialDraftsById.keys()].filter((id) => !editedIds.has(id)),
+  };
+}
