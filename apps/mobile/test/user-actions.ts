@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { RecordStore } from '@tracker/client';
 
-import type { TestDevice } from './render-app.tsx';
+import { createTestDevice, type TestDevice, writeOnDevice } from './render-app.tsx';
 
 /** Matches a whole accessibility label, or its start up to a comma: "Tidepool" matches "Tidepool, 3 open". */
 function createLabelPattern(name: string | RegExp) {
@@ -52,8 +53,11 @@ export async function chooseMenuItem(menuLabel: string, itemLabel: string) {
   await pressElement(await screen.findByRole('menuitem', { name: itemLabel }));
 }
 
+/** Resolves once the switch shows `value`. Testing Library's role queries do not know Android's switch. */
 export async function setSwitch(label: string, value: boolean) {
-  await fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange', value);
+  const element = await screen.findByLabelText(label);
+  await fireEvent(element, 'valueChange', value);
+  await waitFor(() => expect(element.props.on ?? element.props.value).toBe(value));
 }
 
 export async function runRowAction(rowName: string | RegExp, actionName: string) {
@@ -70,4 +74,44 @@ export async function setOnline({ server, services }: TestDevice, isOnline: bool
 export async function openIssue(title: string) {
   await openTab('Issues');
   await pressButton(title);
+}
+
+/** Starts on the Projects list. */
+export async function openVersion(projectName: string, label: string) {
+  await pressButton(projectName);
+  await pressButton(label);
+}
+
+export async function toggleCheckbox(name: string) {
+  await pressElement(await screen.findByRole('checkbox', { name }));
+}
+
+/** Presses Save, and waits until the editor has closed. */
+export async function saveForm() {
+  await pressButton('Save');
+  await waitUntilAbsent('Save');
+}
+
+export async function waitUntilAbsent(buttonName: string | RegExp) {
+  // A boolean, because formatting a failed assertion on an element takes longer than the wait.
+  await waitFor(() => expect(queryButton(buttonName) === null).toBe(true));
+}
+
+/** FlashList recycles cells, so their order in the tree is not their order on the screen. */
+function getCellIndex(element: Awaited<ReturnType<typeof findButton>> | null): number {
+  return element ? (element.props.index ?? getCellIndex(element.parent)) : 0;
+}
+
+/** Returns the visible texts that match `pattern`, from top to bottom. */
+export async function findTexts(pattern: RegExp) {
+  const elements = await screen.findAllByText(pattern);
+  return elements
+    .sort((left, right) => getCellIndex(left) - getCellIndex(right))
+    .map((element) => element.props.children);
+}
+
+/** Writes on a second device of the same account, then makes `device` sync. */
+export async function writeRemotely(device: TestDevice, writeRecords: (store: RecordStore) => Promise<unknown>) {
+  await act(() => writeOnDevice(createTestDevice(device.server), writeRecords));
+  await setOnline(device, true);
 }

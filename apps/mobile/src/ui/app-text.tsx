@@ -19,7 +19,10 @@ export function AppText({
   const colors = useColors();
   const fontFamily = isMonospace ? MONOSPACE_FONT : undefined;
   return (
-    <Text {...textProps} style={[variants[variant], { color: colors[color], fontFamily, flexShrink: 1 }, style]} />
+    <Text
+      {...textProps}
+      style={[variants[variant], { color: colors[color], fontFamily, flexShrink: 1, minWidth: 0 }, style]}
+    />
   );
 }
 

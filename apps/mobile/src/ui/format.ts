@@ -40,3 +40,11 @@ export function getFirstLine(text: string): string {
 export function formatMonth(calendarDate: string): string {
   return parseCalendarDate(calendarDate).toLocaleDateString(undefined, { month: 'long', year: 'numeric' });
 }
+
+// A flag, or one code point with its accents, skin tone and joined emoji. Hermes has no `Intl.Segmenter`.
+const FIRST_GRAPHEME_PATTERN =
+  /^(?:[\u{1F1E6}-\u{1F1FF}]{2}|.(?:[\u0300-\u036F]|[\u{1F3FB}-\u{1F3FF}]|\uFE0F|\u200D.)*)/u;
+
+export function getInitial(name: string): string {
+  return FIRST_GRAPHEME_PATTERN.exec(name)?.[0].toUpperCase() ?? '';
+}

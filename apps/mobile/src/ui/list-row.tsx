@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Platform, StyleSheet, Switch, View } from 'react-native';
 
 import { ActionableRow, type RowAction } from './actionable-row.tsx';
 import { AppText } from './app-text.tsx';
@@ -37,7 +37,7 @@ export function ListRow({
     <>
       {icon && <Icon source={icon} />}
       <View style={styles.texts}>
-        <AppText variant="rowTitle" isMonospace={isMonospace}>
+        <AppText variant="rowTitle" isMonospace={isMonospace} numberOfLines={onPress ? 3 : undefined}>
           {title}
         </AppText>
         {subtitle ? (
@@ -85,7 +85,9 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}
-          trackColor={{ true: colors.accent }}
+          trackColor={{ true: colors.accent, false: colors.textSecondary }}
+          // Android's default is the teal of its base theme. On iOS a custom colour removes the thumb's shadow.
+          thumbColor={Platform.OS === 'ios' ? undefined : '#FFFFFF'}
         />
       }
     />

@@ -23,7 +23,7 @@ export interface Option<Value> {
   icon?: IconSource;
 }
 
-export function OptionRow({
+function OptionRow({
   option,
   isSelected,
   onPress,

@@ -81,7 +81,7 @@ function BuildForm({ projectId, versionId, build, initialDeployments, choices }:
       )}
       {hasDeliverables && deliverableOptions.length === 0 && (
         <Button
-          label="Add a deliverable to include"
+          label="Add a deliverable"
           icon={Plus}
           onPress={() => navigation.navigate('DeliverableEdit', { projectId })}
         />

@@ -13,6 +13,7 @@ import { PickerField } from '../../ui/form/picker-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Section } from '../../ui/section.tsx';
+import type { BuildFormValues } from './build-form-schema.ts';
 
 interface DeploymentsFieldProps {
   form: UseFormReturn<BuildFormValues>;
@@ -78,7 +79,7 @@ export function DeploymentsField({ form, environments, onAddEnvironment }: Deplo
       {nextEnvironment ? (
         <Button label="Add deployment" icon={Plus} onPress={() => addDeployment(nextEnvironment.id)} />
       ) : (
-        <Button label="Add an environment to deploy to" icon={Plus} onPress={onAddEnvironment} />
+        <Button label="Add an environment" icon={Plus} onPress={onAddEnvironment} />
       )}
     </>
   );

@@ -18,7 +18,7 @@ function DeliverableRow({ deliverable }: { deliverable: Deliverable }): ReactNod
     <ListRow
       icon={Package}
       title={name}
-      detail={deliverable.kind}
+      subtitle={deliverable.kind}
       onPress={() => navigation.navigate('DeliverableEdit', { projectId, deliverableId })}
       actions={[getDeletion(deliverableId, name).action]}
     />

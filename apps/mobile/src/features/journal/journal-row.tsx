@@ -15,26 +15,29 @@ import { useRecordDeletion } from '../records/use-record-deletion.ts';
 
 interface JournalRowProps {
   entry: JournalListItem;
-  /** The text above the day number. A list that has month headings shows the weekday. */
-  dayCaption: 'weekday' | 'month';
+  /** A section is within one project and has no month headings, so its rows show the month and omit the project. */
+  variant: 'list' | 'section';
 }
 
-function DayColumn({ entry, dayCaption }: JournalRowProps): ReactNode {
+function DayColumn({ entry, variant }: JournalRowProps): ReactNode {
   const date = parseCalendarDate(entry.writtenOn);
   return (
     <View style={styles.day}>
       <AppText variant="chip" color="textSecondary" style={styles.dayCaption}>
-        {date.toLocaleDateString(undefined, { [dayCaption]: 'short' })}
+        {date.toLocaleDateString(undefined, variant === 'list' ? { weekday: 'short' } : { month: 'short' })}
       </AppText>
       <AppText variant="headline">{date.getDate()}</AppText>
     </View>
   );
 }
 
-function useLinkLabels({ projectName, versionLabel, issueNumber }: JournalListItem): string[] {
+function useLinkLabels({ entry, variant }: JournalRowProps): string[] {
   const hasVersions = useFeature('versions');
-  const issueLabel = issueNumber === null ? null : `#${issueNumber}`;
-  return [projectName, hasVersions ? versionLabel : null, issueLabel].filter((label) => label !== null);
+  return [
+    variant === 'list' ? entry.projectName : null,
+    hasVersions ? entry.versionLabel : null,
+    entry.issueNumber === null ? null : `#${entry.issueNumber}`,
+  ].filter((label) => label !== null);
 }
 
 export const JournalRow = memo(function JournalRow(props: JournalRowProps): ReactNode {
@@ -42,7 +45,7 @@ export const JournalRow = memo(function JournalRow(props: JournalRowProps): Reac
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const getDeletion = useRecordDeletion('journal_entries');
-  const linkLabels = useLinkLabels(entry);
+  const linkLabels = useLinkLabels(props);
   const firstLine = getFirstLine(entry.excerpt);
   const dateText = formatCalendarDate(entry.writtenOn, clock.getTime());
 

@@ -54,7 +54,7 @@ function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
           <View style={position.isLast && styles.groupEnd}>
             {position.isFirst && <Section title={formatMonth(entry.writtenOn)} />}
             <RowCell {...position}>
-              <JournalRow entry={entry} dayCaption="weekday" />
+              <JournalRow entry={entry} variant="list" />
             </RowCell>
           </View>
         )}

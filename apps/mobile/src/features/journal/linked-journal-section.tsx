@@ -24,7 +24,7 @@ export function LinkedJournalSection(links: JournalLinks): ReactNode {
     >
       <SectionPreview
         items={entries}
-        renderRow={(entry) => <JournalRow key={entry.id} entry={entry} dayCaption="month" />}
+        renderRow={(entry) => <JournalRow key={entry.id} entry={entry} variant="section" />}
         emptyText="Note what worked, what didn't, and why."
         seeAllLabel="See all journal entries"
         onSeeAll={() => navigation.navigate('LinkedJournal', links)}

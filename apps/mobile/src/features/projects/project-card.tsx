@@ -12,7 +12,7 @@ import { useAppNavigation } from '../../navigation/route-types.ts';
 import { ActionableRow, type RowAction } from '../../ui/actionable-row.tsx';
 import { AppText } from '../../ui/app-text.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { getFirstLine, joinDetails } from '../../ui/format.ts';
+import { getFirstLine, getInitial, joinDetails } from '../../ui/format.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { CARD_RADIUS, type ColorName, CONTROL_RADIUS, getTint, useColors } from '../../ui/theme.ts';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
@@ -25,11 +25,10 @@ function ProjectAvatar({ id, name }: { id: string; name: string }): ReactNode {
   const colors = useColors();
   // The last digits of a UUIDv7 are random, so a project keeps its colour when it is renamed.
   const color = AVATAR_COLORS[parseInt(id.slice(-4), 16) % AVATAR_COLORS.length] ?? 'blue';
-  const [initial = ''] = name;
   return (
     <View style={[styles.avatar, { backgroundColor: getTint(colors[color]) }]}>
       <AppText variant="headline" color={color} allowFontScaling={false}>
-        {initial.toUpperCase()}
+        {getInitial(name)}
       </AppText>
     </View>
   );

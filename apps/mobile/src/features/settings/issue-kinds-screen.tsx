@@ -50,6 +50,7 @@ function IssueKindList({ storedKinds }: { storedKinds: IssueKindSummary[] }): Re
         />
       )}
       onReorder={({ from, to }) => moveKind(from, to)}
+      // @ts-expect-error The list requires a `Gesture.Pan()`, whose type gesture-handler 3 renamed to `LegacyPanGesture`.
       panGesture={panGesture}
       ListFooterComponent={
         <AppText variant="caption" color="textSecondary" style={styles.note}>

@@ -1,7 +1,8 @@
-import { createVersion, releaseVersion, updateVersion, type VersionChanges } from '@tracker/client';
-import { getCalendarDate, type NewFields, type Version, VERSION_STATUSES, versionFieldsSchema } from '@tracker/domain';
+import { createVersion, releaseVersion, updateVersion } from '@tracker/client';
+import { getCalendarDate, type Version, VERSION_STATUSES, versionFieldsSchema } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import type * as z from 'zod';
 
 import { useStore } from '../../data/session-context.ts';
 import type { ScreenProps } from '../../navigation/route-types.ts';
@@ -15,6 +16,8 @@ import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { useReleaseWarning } from './release-warning.tsx';
 import { VERSION_STATUS_STYLES } from './version-status.ts';
+
+type VersionFormValues = z.output<typeof versionFieldsSchema>;
 
 const STATUS_OPTIONS = VERSION_STATUSES.map((status) => ({
   value: status,
@@ -37,7 +40,7 @@ function VersionForm({ projectId, version }: { projectId: string; version: Versi
     form.setValue('releasedAt', selectedStatus === 'released' ? releasedAt : null, { shouldDirty: true });
   }
 
-  async function saveVersion(values: NewFields<'versions'>, changes: VersionChanges): Promise<Version | false> {
+  async function saveVersion(values: VersionFormValues, changes: Partial<VersionFormValues>): Promise<Version | false> {
     if (!version) return createVersion(store, values);
     if (changes.status !== 'released') return updateVersion(store, version.id, changes);
 

@@ -7,7 +7,6 @@ import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { joinDetails } from '../../ui/format.ts';
 import { Section } from '../../ui/section.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { formatProgress, ProgressBar } from './progress-bar.tsx';
@@ -32,8 +31,8 @@ export function VersionOverview({ version, stageCounts }: VersionSummary): React
           <AppText variant="headline" style={styles.progress}>
             {formatProgress(stageCounts)}
           </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {joinDetails(...formatVersionDates(version, clock.getTime()))}
+          <AppText variant="caption" color="textSecondary" style={styles.dates}>
+            {formatVersionDates(version, clock.getTime()).join('\n')}
           </AppText>
         </View>
         <ProgressBar stageCounts={stageCounts} />
@@ -52,6 +51,7 @@ export function VersionOverview({ version, stageCounts }: VersionSummary): React
 
 const styles = StyleSheet.create({
   overview: { gap: 12, marginBottom: 12 },
+  dates: { textAlign: 'right' },
   progress: { flexShrink: 0 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },
 });
