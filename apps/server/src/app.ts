@@ -1,5 +1,6 @@
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import { WATERMARK_HEADER } from '@tracker/domain';
 import Fastify, { type FastifyServerOptions, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -13,6 +14,9 @@ import { registerPullRoute } from './sync/pull-route.ts';
 import { registerPushRoute } from './sync/push-route.ts';
 import { loadRecordTables } from './sync/record-tables.ts';
 
+/** `/push` has its own limit. */
+const MAX_BODY_BYTES = 16_000;
+
 /** Builds the app without listening. The database must already be migrated. */
 export async function buildApp(
   dependencies: AppDependencies,
@@ -22,6 +26,7 @@ export async function buildApp(
   // Fastify's request log holds each client's IP address.
   const app = Fastify({
     logger,
+    bodyLimit: MAX_BODY_BYTES,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
   }).withTypeProvider<ZodTypeProvider>();
@@ -31,11 +36,16 @@ export async function buildApp(
   app.setErrorHandler(sendErrorResponse);
   app.decorateRequest('ownerId', '');
   app.decorateRequest('sessionId', '');
+  app.decorateRequest('sessionWatermark', '');
+  // A connection that is busy when the shutdown starts would otherwise delay it until the keep-alive timeout.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
   await app.register(helmet);
-  await app.register(cors, { origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', 'Sync-Watermark'] });
+  await app.register(cors, { origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', WATERMARK_HEADER] });
 
   const tokenCodec = await createTokenCodec(config.tokenSigningKey, clock);
-  const authenticateRequest = createRequestAuthenticator(database, tokenCodec);
+  const authenticateRequest = createRequestAuthenticator(dependencies, tokenCodec);
   const syncDependencies = { database, clock, authenticateRequest, tables: await loadRecordTables(database) };
 
   registerHealthRoute(app, dependencies);

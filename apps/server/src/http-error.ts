@@ -23,6 +23,8 @@ export function sendErrorResponse(error: FastifyError | HttpError, request: Fast
 
   if (error instanceof HttpError) {
     reply.code(statusCode).headers(error.headers).send({ message });
+  } else if (statusCode === 413) {
+    reply.code(413).send({ message: `request body must be at most ${request.routeOptions.bodyLimit} bytes` });
   } else if (statusCode < 500) {
     reply.code(statusCode).send({ message });
   } else {

@@ -3,19 +3,13 @@ import { spawnSync } from 'node:child_process';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 
-import { startTestServer, TEST_CONFIG } from '../test/index.ts';
+import { createServerEnvironment, startTestServer, TEST_CONFIG } from '../test/index.ts';
 import { verifyEmailHashKey } from './auth/email-hash.ts';
 
 const server = await startTestServer();
 after(() => server.close());
 
-const REQUIRED_VARIABLES = {
-  DATABASE_URL: server.databaseUrl,
-  SMTP_URL: 'smtp://127.0.0.1:2525',
-  MAIL_FROM: 'sign-in@example.com',
-  TOKEN_SIGNING_KEY: TEST_CONFIG.tokenSigningKey,
-  EMAIL_HASH_KEY: TEST_CONFIG.emailHashKey,
-};
+const REQUIRED_VARIABLES = createServerEnvironment(server.databaseUrl);
 
 function runProductionEntryPoint(overrides) {
   const env = { ...REQUIRED_VARIABLES, PORT: '0', ...overrides };

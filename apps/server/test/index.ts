@@ -1,2 +1,4 @@
+export * from './database-dump.ts';
+export * from './server-process.ts';
 export * from './smtp-inbox.ts';
 export * from './test-server.ts';

@@ -9,10 +9,14 @@ import { createSmtpMailer } from '../src/auth/mailer.ts';
 /** Starts an SMTP server on loopback that keeps the last sign-in code sent to each address. */
 export async function startSmtpInbox() {
   const codesByEmail = new Map<string, string>();
+  const refusedEmails = new Set<string>();
   const smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({ address }, _, callback) {
+      callback(refusedEmails.has(address) ? new Error(`mailbox ${address} is unavailable`) : null);
+    },
     onData(stream, { envelope }, callback) {
       text(stream).then((message) => {
         const [, code = ''] = /code is (\d{6})/.exec(message) ?? [];
@@ -28,6 +32,7 @@ export async function startSmtpInbox() {
   return {
     url,
     codesByEmail,
+    refusedEmails,
     mailer: createSmtpMailer(url, 'sign-in@example.com'),
     close: () => new Promise<void>((resolve) => smtpServer.close(resolve)),
   };

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Tokens } from '@tracker/domain';
+import type { AnyRecord, RecordType, Tokens } from '@tracker/domain';
 import { decodeJwt } from 'jose';
 
 import { createDatabaseIfMissing, getDatabaseUrl, runMaintenanceQuery } from '../dev/local-database.ts';
@@ -58,12 +58,17 @@ export async function startTestServer(options: { config?: Partial<AppConfig>; ma
   /** Signs in through the API and returns requests that carry the session's access token. */
   async function signIn(email = createEmail()) {
     const tokens = (await postJson('/auth/verify-code', await requestCode(email))).json<Tokens>();
-    const headers = { authorization: `Bearer ${tokens.accessToken}` };
+    const headers: Record<string, string> = { authorization: `Bearer ${tokens.accessToken}` };
     return {
       ...tokens,
       headers,
       ownerId: decodeJwt(tokens.accessToken).sub,
       pullRecords: (query: Record<string, string> = {}) => app.inject({ url: '/pull', query, headers }),
+      /** The first 1,000 records of `collection`, or of every type. */
+      async pullDocuments(collection?: RecordType): Promise<AnyRecord[]> {
+        const query = { limit: '1000', ...(collection && { collection }) };
+        return (await app.inject({ url: '/pull', query, headers })).json().documents;
+      },
       pushRecords(records: object[]) {
         const payload = records.map((record) => ({ newDocumentState: record }));
         return app.inject({ method: 'POST', url: '/push', headers, payload });

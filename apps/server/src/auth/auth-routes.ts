@@ -7,6 +7,7 @@ import {
   tokensSchema,
   verifyCodeBodySchema,
 } from '@tracker/domain';
+import type { FastifyRequest } from 'fastify';
 
 import type { App, AppDependencies } from '../dependencies.ts';
 import { HttpError, redactError } from '../http-error.ts';
@@ -19,6 +20,10 @@ import type { TokenCodec } from './token-codec.ts';
 export function registerAuthRoutes(app: App, dependencies: AppDependencies & { tokenCodec: TokenCodec }): void {
   const { database, mailer, config, tokenCodec } = dependencies;
   const limits = createSignInLimits(database);
+
+  async function limitRequestRate(request: FastifyRequest): Promise<void> {
+    await limits.requestsPerIp.consumePoint(computeHmac(config.emailHashKey, request.ip));
+  }
 
   app.post(
     '/auth/request-code',
@@ -44,7 +49,7 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies & { t
 
   app.post(
     '/auth/verify-code',
-    { schema: { body: verifyCodeBodySchema, response: { 200: tokensSchema } } },
+    { onRequest: limitRequestRate, schema: { body: verifyCodeBodySchema, response: { 200: tokensSchema } } },
     async ({ body }) => {
       const emailHash = await redeemChallenge(dependencies, limits.failuresPerEmail, body);
       if (emailHash === null) throw new HttpError(401, 'code is wrong or expired');
@@ -54,7 +59,7 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies & { t
 
   app.post(
     '/auth/refresh',
-    { schema: { body: refreshTokenBodySchema, response: { 200: tokensSchema } } },
+    { onRequest: limitRequestRate, schema: { body: refreshTokenBodySchema, response: { 200: tokensSchema } } },
     async ({ body }) => {
       const claims = await tokenCodec.verifyToken(body.refreshToken, 'refresh');
       const nextClaims = claims && (await rotateSession(dependencies, claims));
@@ -63,9 +68,13 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies & { t
     },
   );
 
-  app.post('/auth/sign-out', { schema: { body: refreshTokenBodySchema } }, async ({ body }, reply) => {
-    const claims = await tokenCodec.verifyToken(body.refreshToken, 'refresh');
-    if (claims) await revokeSession(dependencies, claims.sessionId);
-    return reply.code(204).send();
-  });
+  app.post(
+    '/auth/sign-out',
+    { onRequest: limitRequestRate, schema: { body: refreshTokenBodySchema } },
+    async ({ body }, reply) => {
+      const claims = await tokenCodec.verifyToken(body.refreshToken, 'refresh');
+      if (claims) await revokeSession(dependencies, claims.sessionId);
+      return reply.code(204).send();
+    },
+  );
 }

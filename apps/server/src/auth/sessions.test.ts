@@ -1,7 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { startTestServer } from '../../test/index.ts';
+import { decodeJwt, SignJWT, UnsecuredJWT } from 'jose';
+
+import { startTestServer, TEST_CONFIG } from '../../test/index.ts';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -50,3 +52,33 @@ test('signing out invalidates the access token at once', async () => {
 
   assert.equal((await session.pullRecords()).statusCode, 401);
 });
+
+function signToken(token, algorithm, key) {
+  return new SignJWT(decodeJwt(token)).setProtectedHeader({ alg: algorithm }).sign(Buffer.from(key));
+}
+
+const FORGERIES = {
+  'without a signature': (token) => new UnsecuredJWT(decodeJwt(token)).encode(),
+  'signed with another key': (token) => signToken(token, 'HS256', 'another-signing-key-of-32-characters'),
+  'signed with another algorithm': (token) => signToken(token, 'HS512', TEST_CONFIG.tokenSigningKey),
+  'with an altered claim': (token) => {
+    const payload = Buffer.from(JSON.stringify({ ...decodeJwt(token), generation: 9 })).toString('base64url');
+    return token.replace(/\..+\./, `.${payload}.`);
+  },
+};
+
+for (const [description, forgeToken] of Object.entries(FORGERIES)) {
+  test(`an access token ${description} is refused`, async () => {
+    const session = await server.signIn();
+
+    session.headers.authorization = `Bearer ${await forgeToken(session.accessToken)}`;
+
+    assert.equal((await session.pullRecords()).statusCode, 401);
+  });
+
+  test(`a refresh token ${description} is refused`, async () => {
+    const refreshToken = await forgeToken((await server.signIn()).refreshToken);
+
+    assert.equal((await refreshTokens({ refreshToken })).statusCode, 401);
+  });
+}

@@ -24,6 +24,7 @@ export async function createSession(
 
 export async function revokeSession({ database: { kysely } }: AppDependencies, sessionId: string): Promise<void> {
   await kysely.deleteFrom('auth_sessions').where('id', '=', sessionId).execute();
+  await kysely.deleteFrom('session_request_counts').where('session_id', '=', sessionId).execute();
 }
 
 /**

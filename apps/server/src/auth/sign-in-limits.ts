@@ -41,10 +41,11 @@ function createRateLimit({ pool }: Database, name: string, points: number, durat
 
 export function createSignInLimits(
   database: Database,
-): Record<'codesPerEmail' | 'codesPerIp' | 'failuresPerEmail', RateLimit> {
+): Record<'codesPerEmail' | 'codesPerIp' | 'failuresPerEmail' | 'requestsPerIp', RateLimit> {
   return {
     codesPerEmail: createRateLimit(database, 'codes_per_email', 10, HOUR_SECONDS),
     codesPerIp: createRateLimit(database, 'codes_per_ip', 100, HOUR_SECONDS),
     failuresPerEmail: createRateLimit(database, 'failures_per_email', 10, DAY_SECONDS),
+    requestsPerIp: createRateLimit(database, 'auth_requests_per_ip', 1000, 60),
   };
 }

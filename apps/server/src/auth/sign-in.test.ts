@@ -92,3 +92,41 @@ test('only an address in allowedEmails is sent a code', async (context) => {
 
   assert.deepEqual([...privateServer.codesByEmail.keys()], ['owner@example.com']);
 });
+
+test('only five of 100 parallel guesses are compared with the code', async () => {
+  const { challengeId } = await server.requestCode(createEmail());
+
+  await Promise.all(
+    Array.from({ length: 100 }, (_, index) => getVerifyStatus({ challengeId, code: `guess ${index}` })),
+  );
+
+  const { rows } = await server.database.pool.query(
+    "SELECT points FROM rate_limits WHERE key LIKE 'failures_per_email:%'",
+  );
+  assert.deepEqual(rows, [{ points: 5 }]);
+});
+
+test('only one of several parallel uses of a code signs in', async () => {
+  const attempt = await server.requestCode(createEmail());
+
+  const statuses = await Promise.all(Array.from({ length: 4 }, () => getVerifyStatus(attempt)));
+
+  assert.deepEqual(statuses.sort(), [200, 401, 401, 401]);
+});
+
+test('the 1,001st token request from an IP address in a minute is refused with the limit', async () => {
+  await server.postJson('/auth/refresh', { refreshToken: 'invalid' });
+  await server.database.pool.query('UPDATE rate_limits SET points = 1000');
+
+  const response = await server.postJson('/auth/refresh', { refreshToken: 'invalid' });
+
+  assert.equal(response.statusCode, 429);
+  assert.match(response.json().message, /1000 per 60 s/);
+});
+
+test('an oversized sign-in request is refused with the limit', async () => {
+  const response = await server.postJson('/auth/request-code', { email: 'x'.repeat(16_000) });
+
+  assert.equal(response.statusCode, 413);
+  assert.match(response.json().message, /at most 16000 bytes/);
+});

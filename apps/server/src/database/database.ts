@@ -17,6 +17,7 @@ interface AuthTables {
     used_generation: Generated<number>;
     last_used_at: Date;
   };
+  session_request_counts: { session_id: string };
   server_values: { key: string; value: string };
 }
 
@@ -28,7 +29,7 @@ export interface Database {
 
 /** Throws an error that names DATABASE_URL, the host and the cause when the server does not answer. */
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000, keepAlive: true });
   // A dropped connection emits 'error', which ends the process unless it has a listener. The running query rejects
   // with the same error, and the pool replaces the connection.
   pool.on('error', () => {});
@@ -51,7 +52,8 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
-    await client.query('BEGIN');
+    // The timeout releases the locks of a server process that froze or lost its network inside the transaction.
+    await client.query("BEGIN; SET LOCAL idle_in_transaction_session_timeout = '60s'");
     const result = await runStatements(client);
     await client.query('COMMIT');
     client.release();

@@ -1,44 +1,42 @@
-import { type AnyRecord, deriveCascades, mergeRecords, type RecordChange } from '@tracker/domain';
+import { type AnyRecord, deriveCascades, type Rejection, resolveConstraintViolations } from '@tracker/domain';
 
 import { runTransaction } from '../database/database.ts';
+import { mergePushedRecords } from './merge-pushed-records.ts';
+import { createConstraintSource } from './owner-constraints.ts';
 import { OwnerRecords } from './owner-records.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
+import { advanceSessionWatermark } from './watermarks.ts';
 
-async function mergeWithStoredRecords(
-  ownerRecords: OwnerRecords,
-  incomingRecords: AnyRecord[],
-): Promise<RecordChange[]> {
-  const storedRecords = new Map<string, AnyRecord>();
-  for (const [type, records] of Map.groupBy(incomingRecords, (record) => record.type)) {
-    const ids = records.map((record) => record.id);
-    for (const record of await ownerRecords.findRecordsByIds(type, ids)) storedRecords.set(record.id, record);
-  }
+/** `results` holds the resulting state of each pushed record, by id. */
+type PushOutcome = { results: Map<string, AnyRecord>; watermark: string } | { rejected: Rejection[] };
 
-  const changes = new Map<string, RecordChange>();
-  for (const incoming of incomingRecords) {
-    const previous = storedRecords.get(incoming.id);
-    // A batch may hold the same id twice.
-    const current = changes.get(incoming.id)?.record ?? previous;
-    changes.set(incoming.id, { previous, record: current ? mergeRecords(current, incoming) : incoming });
-  }
-  return [...changes.values()];
-}
-
-/** Merges and stores the records in one transaction. Returns the resulting state of each, by id. */
+/** Merges and stores the records in one transaction. Stores nothing when it rejects one. */
 export function applyPush(
   { database, tables, clock }: SyncDependencies,
-  ownerId: string,
+  { ownerId, sessionId }: { ownerId: string; sessionId: string },
   incomingRecords: AnyRecord[],
-): Promise<Map<string, AnyRecord>> {
+): Promise<PushOutcome> {
   return runTransaction(database, async (client) => {
     const ownerRecords = new OwnerRecords(client, tables, ownerId);
     const lastSyncedTime = await ownerRecords.lockOwner();
+    const currentTime = clock.getTime();
 
-    const mergedChanges = await mergeWithStoredRecords(ownerRecords, incomingRecords);
-    const changes = await deriveCascades(ownerRecords, mergedChanges);
-    const changedRecords = changes.map((change) => change.record);
-    await ownerRecords.writeRecords(changedRecords, Math.max(clock.getTime(), lastSyncedTime));
+    const { changes, rejected } = await mergePushedRecords(ownerRecords, incomingRecords);
+    if (rejected.length > 0) return { rejected };
 
-    return new Map([...mergedChanges, ...changes].map(({ record }) => [record.id, record]));
+    const changedRecords = await resolveConstraintViolations(
+      createConstraintSource(client, tables, ownerId),
+      await deriveCascades(ownerRecords, changes),
+      new Date(currentTime).toISOString(),
+    );
+    const syncedTime =
+      changedRecords.length > 0
+        ? await ownerRecords.writeRecords(changedRecords, Math.max(currentTime, lastSyncedTime))
+        : lastSyncedTime;
+    const watermark = new Date(syncedTime).toISOString();
+    await advanceSessionWatermark(client, sessionId, watermark);
+
+    const records = [...changes.map(({ record }) => record), ...changedRecords];
+    return { results: new Map(records.map((record) => [record.id, record])), watermark };
   });
 }

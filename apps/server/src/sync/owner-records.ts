@@ -1,8 +1,17 @@
-import type { AnyRecord, RecordSource, RecordType, Relation } from '@tracker/domain';
+import { type AnyRecord, RECORD_TYPES, type RecordSource, type RecordType, type Relation } from '@tracker/domain';
 import { snakeCase } from 'change-case';
 import type pg from 'pg';
 
 import type { RecordTables } from './record-tables.ts';
+
+// The range test skips a table with one index lookup, which is the usual case for time-ordered ids. LIMIT keeps the
+// lateral subquery a primary key lookup per id, whatever the table statistics say.
+const FIND_RECORD_TYPES_STATEMENT = RECORD_TYPES.map(
+  (type) => `
+    SELECT '${type}' AS type, pushed.id
+    FROM unnest($2::uuid[]) AS pushed (id), LATERAL (SELECT FROM ${type} WHERE owner_id = $1 AND id = pushed.id LIMIT 1) AS stored
+    WHERE (SELECT id FROM ${type} WHERE owner_id = $1 AND id >= $3 ORDER BY id LIMIT 1) <= $4`,
+).join(' UNION ALL ');
 
 /** One owner's records, inside a push transaction. Every statement is scoped by `owner_id`. */
 export class OwnerRecords implements RecordSource {
@@ -27,6 +36,21 @@ export class OwnerRecords implements RecordSource {
     return rows[0].last_synced_at.getTime();
   }
 
+  /** Returns the type of each of `ids` that is stored, in any table. */
+  async findRecordTypes(ids: string[]): Promise<{ id: string; type: RecordType }[]> {
+    const sortedIds = ids.toSorted();
+    const { rows } = await this.client.query<{ id: string; type: RecordType }>({
+      name: 'find_record_types',
+      text: FIND_RECORD_TYPES_STATEMENT,
+      values: [this.ownerId, sortedIds, sortedIds[0], sortedIds.at(-1)],
+    });
+    return rows;
+  }
+
+  findDeletedRecords(type: RecordType, ids: string[]): Promise<AnyRecord[]> {
+    return this.selectRecords(type, 'id = ANY($2::uuid[]) AND deleted', ids);
+  }
+
   findRecordsByIds(type: RecordType, ids: string[]): Promise<AnyRecord[]> {
     return this.selectRecords(type, 'id = ANY($2::uuid[])', ids);
   }
@@ -34,11 +58,11 @@ export class OwnerRecords implements RecordSource {
   findReferencingRecords({ type, field, onDelete, isArray }: Relation, targetIds: string[]): Promise<AnyRecord[]> {
     const conditions = [isArray ? `${snakeCase(field)} && $2::uuid[]` : `${snakeCase(field)} = ANY($2::uuid[])`];
     if (onDelete === 'clear') conditions.push(`cleared_references -> '${field}' ?| $2::uuid[]::text[]`);
-    return this.selectRecords(type, conditions.join(' OR '), targetIds);
+    return this.selectRecords(type, `(${conditions.join(' OR ')}) ORDER BY synced_at`, targetIds);
   }
 
-  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. */
-  async writeRecords(records: AnyRecord[], startTime: number): Promise<void> {
+  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. Returns the last one. */
+  async writeRecords(records: AnyRecord[], startTime: number): Promise<number> {
     let syncedTime = startTime;
     for (const [type, typeRecords] of Map.groupBy(records, (record) => record.type)) {
       await this.client.query({
@@ -53,11 +77,12 @@ export class OwnerRecords implements RecordSource {
       text: 'UPDATE owners SET last_synced_at = $2 WHERE id = $1',
       values: [this.ownerId, new Date(syncedTime)],
     });
+    return syncedTime;
   }
 
-  private async selectRecords(type: RecordType, condition: string, ids: string[]): Promise<AnyRecord[]> {
+  private async selectRecords(type: RecordType, clause: string, ids: string[]): Promise<AnyRecord[]> {
     const { rows } = await this.client.query<{ record: AnyRecord }>(
-      `SELECT ${this.tables[type].jsonExpression} AS record FROM ${type} WHERE owner_id = $1 AND (${condition})`,
+      `SELECT ${this.tables[type].jsonExpression} AS record FROM ${type} WHERE owner_id = $1 AND ${clause}`,
       [this.ownerId, ids],
     );
     return rows.map((row) => row.record);

@@ -3,6 +3,8 @@ import {
   type FieldValues,
   getChangedTimestampKeys,
   getFieldValue,
+  getLatestTimestamp,
+  MAX_COLLECTION_SIZE,
   type PushBody,
   RECORD_SCHEMAS,
   RECORD_TYPES,
@@ -11,6 +13,11 @@ import {
 import type * as z from 'zod';
 
 const EXTERNAL_DEVICE_ID = 'external';
+const MAX_REASON_LENGTH = 500;
+const YEAR_MS = 365.25 * 24 * 3_600_000;
+
+// No edit could follow one at the end of year 9999. This limit moves with the clock, so a later edit always fits.
+const MAX_YEARS_AHEAD = 1000;
 
 interface PushedRecord {
   /** The fields as sent, before schema defaults and normalization. */
@@ -31,30 +38,50 @@ function addExternalTimestamps({ sentValues, record }: PushedRecord): AnyRecord 
   };
 }
 
-function formatRejectionReason(error: z.ZodError): string {
+export function formatRejectionReason(error: z.ZodError): string {
   return error.issues
     .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
-    .join('; ');
+    .join('; ')
+    .slice(0, MAX_REASON_LENGTH);
+}
+
+function isOversized(value: unknown, remainingDepth: number): boolean {
+  if (typeof value !== 'object' || value === null || remainingDepth === 0) return false;
+  const entries = Object.values(value);
+  return entries.length > MAX_COLLECTION_SIZE || entries.some((entry) => isOversized(entry, remainingDepth - 1));
+}
+
+function parseRecord(sentValues: FieldValues, maxTimestamp: string): { record: AnyRecord } | { reason: string } {
+  const type = RECORD_TYPES.find((candidate) => candidate === sentValues.type);
+  if (!type) return { reason: `type must be one of ${RECORD_TYPES.join(', ')}` };
+
+  // zod validates every entry before it checks the size, which takes seconds for a million entries.
+  const oversizedField = Object.keys(RECORD_SCHEMAS[type].shape).find((field) => isOversized(sentValues[field], 2));
+  if (oversizedField)
+    return { reason: `${oversizedField}: no array or map may hold over ${MAX_COLLECTION_SIZE} entries` };
+
+  const { data: record, error } = RECORD_SCHEMAS[type].safeParse(sentValues);
+  if (error) return { reason: formatRejectionReason(error) };
+  if (getLatestTimestamp(record) > maxTimestamp) {
+    return { reason: `updatedAt and field timestamps must be at most ${MAX_YEARS_AHEAD} years ahead of the server` };
+  }
+  return { record: addExternalTimestamps({ sentValues, record }) };
 }
 
 export function parsePushedRecords(
   body: PushBody,
   ownerId: string,
+  currentTime: number,
 ): { pushedRecords: PushedRecord[]; rejected: Rejection[] } {
+  const maxTimestamp = new Date(currentTime + MAX_YEARS_AHEAD * YEAR_MS).toISOString();
   const pushedRecords: PushedRecord[] = [];
   const rejected: Rejection[] = [];
 
   for (const { newDocumentState } of body) {
-    const { id } = newDocumentState;
-    const type = RECORD_TYPES.find((candidate) => candidate === newDocumentState.type);
-    if (!type) {
-      rejected.push({ id, reason: `type must be one of ${RECORD_TYPES.join(', ')}` });
-      continue;
-    }
     const sentValues = { ...newDocumentState, ownerId };
-    const { data: record, error } = RECORD_SCHEMAS[type].safeParse(sentValues);
-    if (error) rejected.push({ id, reason: formatRejectionReason(error) });
-    else pushedRecords.push({ sentValues, record: addExternalTimestamps({ sentValues, record }) });
+    const result = parseRecord(sentValues, maxTimestamp);
+    if ('reason' in result) rejected.push({ id: newDocumentState.id, reason: result.reason });
+    else pushedRecords.push({ sentValues, record: result.record });
   }
   return { pushedRecords, rejected };
 }

@@ -58,6 +58,13 @@ export class RecordReader implements SqlExecutor, RecordSource {
     return records.filter((record): record is RecordOf<Type> => record.type === type);
   }
 
+  async findDeletedRecords(type: RecordType, ids: string[]): Promise<AnyRecord[]> {
+    const records = await this.selectRecords(
+      sql`SELECT document FROM records WHERE id IN ${createSqlList(ids)} AND deleted`,
+    );
+    return records.filter((record) => record.type === type);
+  }
+
   /** Includes deleted records. */
   findReferencingRecords({ type, field, onDelete, isArray }: Relation, targetIds: string[]): Promise<AnyRecord[]> {
     const idList = createSqlList(targetIds);

@@ -5,6 +5,9 @@ import { RECORD_TYPES, timestampSchema } from '../records/index.ts';
 export const DEFAULT_BATCH_SIZE = 200;
 export const MAX_BATCH_SIZE = 1000;
 
+/** Carries the highest `synced_at` that a device has seen, which reveals a server restored from a backup. */
+export const WATERMARK_HEADER = 'Sync-Watermark';
+
 export const pullQuerySchema = z.object({
   collection: z.enum(RECORD_TYPES).optional(),
   since: timestampSchema.optional(),
@@ -28,14 +31,22 @@ export const pullResponseSchema = z.object({
 
 /** Validates the envelope only. Records are validated one by one, so that a 422 can name each invalid one. */
 export const pushBodySchema = z
-  .array(z.object({ newDocumentState: z.looseObject({ id: z.string() }), assumedMasterState: z.unknown().optional() }))
-  .max(MAX_BATCH_SIZE, { error: `a push must hold at most ${MAX_BATCH_SIZE} records` });
+  .array(z.unknown())
+  .max(MAX_BATCH_SIZE, { error: `a push must hold at most ${MAX_BATCH_SIZE} records` })
+  // Piped, so that the rows of an oversized push are not validated.
+  .pipe(
+    z.array(
+      z.object({ newDocumentState: z.looseObject({ id: z.string() }), assumedMasterState: z.unknown().optional() }),
+    ),
+  );
 
 export const pushResponseSchema = z.array(serverRecordSchema);
 
 const rejectionSchema = z.object({ id: z.string(), reason: z.string() });
 
 export const pushRejectionSchema = z.object({ rejected: z.array(rejectionSchema).min(1) });
+
+export const errorResponseSchema = z.object({ message: z.string() });
 
 export const healthSchema = z.object({ schemaVersion: z.int() });
 

@@ -2,10 +2,13 @@ import * as z from 'zod';
 
 import {
   calendarDateSchema,
+  createMapSchema,
   createShortTextSchema,
   emailAddressSchema,
   idSchema,
   longTextSchema,
+  MAX_COLLECTION_SIZE,
+  MAX_LABEL_LENGTH,
   optionalIdSchema,
   timestampSchema,
 } from './field-schemas.ts';
@@ -30,7 +33,7 @@ export const projectFieldsSchema = z.object({
 
 export const versionFieldsSchema = z.object({
   projectId: idSchema,
-  label: createShortTextSchema(1, 30),
+  label: createShortTextSchema(1, MAX_LABEL_LENGTH),
   status: z.enum(VERSION_STATUSES).default('planned'),
   targetDate: calendarDateSchema.nullable().default(null),
   releasedAt: calendarDateSchema.nullable().default(null),
@@ -39,10 +42,10 @@ export const versionFieldsSchema = z.object({
 
 export const buildFieldsSchema = z.object({
   versionId: idSchema,
-  number: createShortTextSchema(1, 30),
+  number: createShortTextSchema(1, MAX_LABEL_LENGTH),
   builtAt: timestampSchema,
   notes: longTextSchema,
-  deliverableIds: z.array(idSchema).max(1000).default([]),
+  deliverableIds: z.array(idSchema).max(MAX_COLLECTION_SIZE).default([]),
 });
 
 export const deploymentFieldsSchema = z.object({
@@ -144,7 +147,7 @@ export const journalEntryFieldsSchema = z.object({
 });
 
 export const settingsFieldsSchema = z.object({
-  features: z.record(z.string().regex(/^[a-z]\w{0,39}$/i), z.boolean()).default({}),
+  features: createMapSchema(/^[a-z]\w{0,39}$/i, z.boolean(), 100).default({}),
   allowStageSkip: z.boolean().default(false),
   // An absent or empty name selects the built-in one.
   stageNames: z.partialRecord(z.enum(STAGES), createShortTextSchema(0, 30)).default({}),

@@ -2,6 +2,12 @@ import * as z from 'zod';
 
 export const MAX_LONG_TEXT_LENGTH = 100_000;
 
+/** Of a version label or a build number. */
+export const MAX_LABEL_LENGTH = 30;
+
+/** No array or map in a record holds more entries. */
+export const MAX_COLLECTION_SIZE = 1000;
+
 /** PostgreSQL stores neither U+0000 nor a lone surrogate. With the `u` flag the range skips surrogate pairs. */
 export function replaceInvalidCharacters(text: string): string {
   return text.replace(/[\0\uD800-\uDFFF]/gu, '\uFFFD');
@@ -9,6 +15,18 @@ export function replaceInvalidCharacters(text: string): string {
 
 export function createShortTextSchema(minLength: number, maxLength: number): z.ZodString {
   return z.string().trim().min(minLength).max(maxLength).overwrite(replaceInvalidCharacters);
+}
+
+/** Refuses keys such as `valueOf`, which would shadow a method that deep comparison calls. */
+export function createMapSchema<Value extends z.ZodType>(
+  keyPattern: RegExp,
+  valueSchema: Value,
+  maxSize = MAX_COLLECTION_SIZE,
+): z.ZodRecord<z.ZodString, Value> {
+  const keySchema = z.string().refine((key) => keyPattern.test(key) && !(key in Object.prototype));
+  return z
+    .record(keySchema, valueSchema)
+    .refine((map) => Object.keys(map).length <= maxSize, { error: `must hold at most ${maxSize} entries` });
 }
 
 /** Not trimmed, because indentation is significant in Markdown and in stack traces. */
@@ -27,6 +45,14 @@ export const timestampSchema = z.iso
   .datetime({ abort: true })
   .regex(NONZERO_YEAR_PATTERN)
   .overwrite((timestamp) => (timestamp.length === TIMESTAMP_LENGTH ? timestamp : new Date(timestamp).toISOString()));
+
+/** `<updatedAt>/<deviceId>`. String order is edit order, and the device id breaks ties. */
+export const editTimestampSchema = z
+  .string()
+  .regex(/^[\d-]{10}T[\d:]{8}\.\d{3}Z\/[\w-]{1,64}$/, { abort: true })
+  .refine((value) => timestampSchema.safeParse(value.slice(0, TIMESTAMP_LENGTH)).success, {
+    error: 'must start with a valid timestamp',
+  });
 
 export const calendarDateSchema = z.iso.date().regex(NONZERO_YEAR_PATTERN);
 

@@ -1,13 +1,17 @@
 import * as z from 'zod';
 
 import * as entities from './entity-schemas.ts';
-import { idSchema, optionalIdSchema, timestampSchema } from './field-schemas.ts';
+import {
+  createMapSchema,
+  editTimestampSchema,
+  idSchema,
+  MAX_COLLECTION_SIZE,
+  optionalIdSchema,
+  timestampSchema,
+} from './field-schemas.ts';
 
-const fieldKeySchema = z.string().regex(/^[a-z][\w.]{0,79}$/i);
-const deviceIdSchema = z.string().regex(/^[a-z\d][\w-]{0,63}$/i);
-
-/** `<updatedAt>/<deviceId>`. String order is edit order, and the device id breaks ties. */
-const editTimestampSchema = z.string().regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z\/[\w-]{1,64}$/);
+const FIELD_KEY_PATTERN = /^[a-z][\w.]{0,79}$/i;
+const DEVICE_ID_PATTERN = /^[a-z\d][\w-]{0,63}$/i;
 
 const metadataSchema = z.object({
   id: idSchema,
@@ -17,10 +21,10 @@ const metadataSchema = z.object({
   deleted: z.boolean().default(false),
   // The record that the user deleted: this one, or the ancestor whose delete cascaded to it.
   deletionRootId: optionalIdSchema,
-  fieldTimestamps: z.record(fieldKeySchema, editTimestampSchema).default({}),
-  versionVector: z.record(deviceIdSchema, editTimestampSchema).default({}),
+  fieldTimestamps: createMapSchema(FIELD_KEY_PATTERN, editTimestampSchema).default({}),
+  versionVector: createMapSchema(DEVICE_ID_PATTERN, editTimestampSchema).default({}),
   // By field, the ids of deleted records that the field referenced. An undelete puts them back.
-  clearedReferences: z.record(fieldKeySchema, z.array(idSchema).max(1000)).default({}),
+  clearedReferences: createMapSchema(FIELD_KEY_PATTERN, z.array(idSchema).max(MAX_COLLECTION_SIZE), 10).default({}),
 });
 
 export type RecordMetadata = z.output<typeof metadataSchema>;

@@ -9,10 +9,11 @@ import {
   RELATIONS,
 } from '../records/index.ts';
 
-/** The stored records, as they are before the write. Both methods also return deleted records. */
+/** The stored records, as they are before the write. */
 export interface RecordSource {
-  findRecordsByIds(type: RecordType, ids: string[]): Promise<AnyRecord[]>;
-  /** Matches `targetIds` in the relation's field and in its `clearedReferences` entry. */
+  /** Returns those of `ids` that are deleted. */
+  findDeletedRecords(type: RecordType, ids: string[]): Promise<AnyRecord[]>;
+  /** Matches `targetIds` in the relation's field and in its `clearedReferences` entry. Includes deleted records. */
   findReferencingRecords(relation: Relation, targetIds: string[]): Promise<AnyRecord[]>;
 }
 
@@ -71,6 +72,7 @@ async function addReferencingRecords(source: RecordSource, changes: ChangesById,
   }
 }
 
+/** Leaves out the stored targets that are not deleted, since they affect nothing. */
 async function findTargets(
   source: RecordSource,
   changes: ChangesById,
@@ -80,7 +82,7 @@ async function findTargets(
   const changedTargets = ids.flatMap((id) => changes.get(id)?.record ?? []).filter((target) => target.type === type);
   const storedIds = ids.filter((id) => !changes.has(id));
   if (storedIds.length === 0) return changedTargets;
-  return [...changedTargets, ...(await source.findRecordsByIds(type, storedIds))];
+  return [...changedTargets, ...(await source.findDeletedRecords(type, storedIds))];
 }
 
 /** Returns the changes of `type` that `relations` can affect, and which of their targets are deleted. */

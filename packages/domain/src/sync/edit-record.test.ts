@@ -25,3 +25,27 @@ test('editRecord forgets the cleared reference of an edited field', () => {
 
   assert.deepEqual(editRecord(issue, { versionId: buildRecord('versions').id }, CONTEXT).clearedReferences, {});
 });
+
+test('editRecord advances a field timestamp that is later than updatedAt', () => {
+  const issue = buildRecord('issues', { fieldTimestamps: { title: '2031-01-01T00:00:00.000Z/script' } });
+
+  assert.equal(editRecord(issue, { title: 'Edited' }, CONTEXT).fieldTimestamps.title, '2031-01-01T00:00:00.001Z/a');
+});
+
+test('editRecord keeps updatedAt within year 9999', () => {
+  const issue = buildRecord('issues', { updatedAt: '9999-12-31T23:59:59.999Z' });
+
+  assert.equal(editRecord(issue, { title: 'Edited' }, CONTEXT).updatedAt, issue.updatedAt);
+});
+
+test('editRecord drops the oldest entry of a full version vector', () => {
+  const entries = Array.from({ length: 1000 }, (_, index) => [
+    `d${index}`,
+    `${new Date(index).toISOString()}/d${index}`,
+  ]);
+  const issue = buildRecord('issues', { versionVector: Object.fromEntries(entries) });
+
+  const { versionVector } = editRecord(issue, { title: 'Edited' }, CONTEXT);
+
+  assert.deepEqual(versionVector, { ...Object.fromEntries(entries.slice(1)), a: `${CONTEXT.timestamp}/a` });
+});

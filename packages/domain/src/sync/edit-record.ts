@@ -1,5 +1,9 @@
 import type { AnyRecord } from '../records/index.ts';
 import { getChangedTimestampKeys, getTimestampKey } from './timestamp-keys.ts';
+import { getLatestTimestamp, mergeVersionVectors } from './version-vectors.ts';
+
+// `toISOString` gives a later time a six-digit year, which no schema accepts.
+const MAX_TIME = Date.parse('9999-12-31T23:59:59.999Z');
 
 export interface EditContext {
   /** Device time, corrected by the server clock offset. */
@@ -17,7 +21,8 @@ export function editRecord<Edited extends AnyRecord>(
   if (changedKeys.length === 0) return record;
 
   // An edit must win over the state that it replaces, even if that came from a device with a fast clock.
-  const updatedAt = new Date(Math.max(Date.parse(timestamp), Date.parse(record.updatedAt) + 1)).toISOString();
+  const editTime = Math.max(Date.parse(timestamp), Date.parse(getLatestTimestamp(record)) + 1);
+  const updatedAt = new Date(Math.min(editTime, MAX_TIME)).toISOString();
   const editTimestamp = `${updatedAt}/${deviceId}`;
   const uneditedReferences = Object.entries(record.clearedReferences).filter(
     ([field]) => !changedKeys.includes(getTimestampKey(field)),
@@ -31,7 +36,7 @@ export function editRecord<Edited extends AnyRecord>(
       ...record.fieldTimestamps,
       ...Object.fromEntries(changedKeys.map((key) => [key, editTimestamp])),
     },
-    versionVector: { ...record.versionVector, [deviceId]: editTimestamp },
+    versionVector: mergeVersionVectors(record.versionVector, { [deviceId]: editTimestamp }),
     clearedReferences: Object.fromEntries(uneditedReferences),
   };
 }

@@ -1,12 +1,6 @@
 import type { AnyRecord, FieldValues } from '../records/index.ts';
 import { getTimestampKey, isEditableField, isMapField } from './timestamp-keys.ts';
-
-type TimestampMap = Record<string, string>;
-
-function mergeTimestampMaps(storedMap: TimestampMap, incomingMap: TimestampMap): TimestampMap {
-  const newerEntries = Object.entries(incomingMap).filter(([key, timestamp]) => timestamp > (storedMap[key] ?? ''));
-  return { ...storedMap, ...Object.fromEntries(newerEntries) };
-}
+import { mergeTimestampMaps, mergeVersionVectors } from './version-vectors.ts';
 
 /** Takes each field of `incoming` whose timestamp is strictly newer. Idempotent and independent of arrival order. */
 export function mergeRecords<Merged extends AnyRecord>(stored: Merged, incoming: Merged): Merged {
@@ -35,7 +29,7 @@ export function mergeRecords<Merged extends AnyRecord>(stored: Merged, incoming:
     ...(values as Merged),
     updatedAt: incoming.updatedAt > stored.updatedAt ? incoming.updatedAt : stored.updatedAt,
     fieldTimestamps: mergeTimestampMaps(stored.fieldTimestamps, incoming.fieldTimestamps),
-    versionVector: mergeTimestampMaps(stored.versionVector, incoming.versionVector),
+    versionVector: mergeVersionVectors(stored.versionVector, incoming.versionVector),
     clearedReferences,
   };
 }

@@ -18,9 +18,16 @@ const AUTH_TABLES = `
     owner_id uuid NOT NULL REFERENCES owners ON DELETE CASCADE,
     device_name text,
     used_generation integer NOT NULL DEFAULT 0,
-    last_used_at timestamptz NOT NULL
+    last_used_at timestamptz NOT NULL,
+    watermark timestamptz NOT NULL DEFAULT 'epoch'
   );
   CREATE INDEX ON auth_sessions (owner_id);
+  -- Unlogged, so that counting a request never waits for the disk. A database crash only resets the counts.
+  CREATE UNLOGGED TABLE session_request_counts (
+    session_id uuid PRIMARY KEY,
+    window_index bigint NOT NULL,
+    request_count integer NOT NULL
+  );
   CREATE TABLE server_values (key text PRIMARY KEY, value text NOT NULL);
   -- The layout that rate-limiter-flexible requires.
   CREATE TABLE rate_limits (key varchar(255) PRIMARY KEY, points integer NOT NULL DEFAULT 0, expire bigint);`;
