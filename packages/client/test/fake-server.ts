@@ -12,6 +12,8 @@ export { VALID_CODE } from './fake-auth-api.ts';
 export class FakeServer {
   readonly authApi = new FakeAuthApi();
   readonly requestUrls: string[] = [];
+  /** By record id. A push that holds one of these records gets a 422. */
+  readonly rejectionReasons = new Map<string, string>();
   /** By owner, every stored state in write order. The checkpoint is a position in this list. */
   private readonly changeLogs = new Map<string, AnyRecord[]>();
 
@@ -24,9 +26,8 @@ export class FakeServer {
 
     const changeLog = this.getChangeLog(this.authApi.getOwnerId(accessToken));
     const { pathname, searchParams } = new URL(url);
-    const result =
-      pathname === '/push' ? this.applyPush(changeLog, String(body)) : this.getPage(changeLog, searchParams);
-    return new Response(JSON.stringify(result));
+    if (pathname === '/push') return this.applyPush(changeLog, String(body));
+    return new Response(JSON.stringify(this.getPage(changeLog, searchParams)));
   };
 
   setReachable(isReachable: boolean) {
@@ -41,12 +42,18 @@ export class FakeServer {
 
   private applyPush(changeLog: AnyRecord[], body: string) {
     const rows: { newDocumentState: AnyRecord }[] = JSON.parse(body);
-    return rows.map(({ newDocumentState: incoming }) => {
+    const rejected = rows
+      .map(({ newDocumentState: { id } }) => ({ id, reason: this.rejectionReasons.get(id) }))
+      .filter(({ reason }) => reason !== undefined);
+    if (rejected.length > 0) return new Response(JSON.stringify({ rejected }), { status: 422 });
+
+    const results = rows.map(({ newDocumentState: incoming }) => {
       const stored = changeLog.findLast((record) => record.id === incoming.id);
       const merged = stored ? mergeRecords(stored, incoming) : incoming;
       changeLog.push(merged);
       return merged;
     });
+    return new Response(JSON.stringify(results));
   }
 
   private getPage(changeLog: AnyRecord[], query: URLSearchParams) {

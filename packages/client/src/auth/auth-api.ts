@@ -1,6 +1,13 @@
-import { type Challenge, challengeSchema, type Tokens, tokensSchema, type VerifyCodeBody } from '@tracker/domain';
+import {
+  type Challenge,
+  challengeSchema,
+  errorResponseSchema,
+  type Tokens,
+  tokensSchema,
+  type VerifyCodeBody,
+} from '@tracker/domain';
 
-import { type HttpClient, type HttpResponse, parseResponseBody } from '../http/http-client.ts';
+import { hasHttpStatus, type HttpClient, type HttpResponse, parseResponseBody } from '../http/http-client.ts';
 
 /** A refused code or refresh token rejects with an `HttpError` of status 401. */
 export interface AuthApi {
@@ -11,8 +18,14 @@ export interface AuthApi {
 }
 
 export function createHttpAuthApi(httpClient: HttpClient): AuthApi {
-  function postJson(path: string, body: object): Promise<HttpResponse> {
-    return httpClient.sendRequest({ method: 'POST', path, body });
+  async function postJson(path: string, body: object): Promise<HttpResponse> {
+    try {
+      return await httpClient.sendRequest({ method: 'POST', path, body });
+    } catch (error) {
+      // Throws a `NetworkError` for the 401 of a captive portal, which must not count as a refusal.
+      if (hasHttpStatus(error, 401)) parseResponseBody(error.response, errorResponseSchema);
+      throw error;
+    }
   }
 
   return {

@@ -77,6 +77,8 @@ export class SessionManager {
 
     await this.transitionMutex.runExclusive(async () => {
       if (this.state$.value.status !== 'signed_out') throw new Error('verifyCode requires the signed_out state');
+      // A sign-in that failed halfway may have left its account, which must never pair with these tokens.
+      await removeLocalValue(this.deviceDatabase, ACCOUNT_KEY);
       await saveTokens(keychain, tokens);
       await setLocalValue(this.deviceDatabase, ACCOUNT_KEY, account);
       await this.openSession(account);
@@ -117,10 +119,15 @@ export class SessionManager {
       httpClient: createHttpClient(this.services.fetch, account.serverUrl),
       authApi: this.createAuthApi(account.serverUrl),
       keychain: this.services.keychain,
-      onRefreshRefused: () => void this.transitionMutex.runExclusive(() => this.removeAccount('session_expired')),
+      onRefreshRefused: () => this.expireSession(),
     });
     const syncEngine = await startSyncEngine(store, httpClient, this.services);
     this.state$.next({ status: 'signed_in', session: { store, syncEngine, httpClient } });
+  }
+
+  private expireSession(): void {
+    // After a storage error the session stays open, and its next refused refresh tries again.
+    this.transitionMutex.runExclusive(() => this.removeAccount('session_expired')).catch(() => {});
   }
 
   private async removeAccount(reason: 'session_expired' | null): Promise<void> {

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
-const REQUEST_TIMEOUT_MS = 10_000;
+export const REQUEST_TIMEOUT_MS = 10_000;
+const MAX_RETRY_AFTER_MS = 3_600_000;
 
 export type Fetch = (url: string, init: RequestInit) => Promise<Response>;
 
@@ -9,6 +10,8 @@ export interface HttpRequest {
   path: string;
   headers?: Record<string, string>;
   body?: unknown;
+  /** Covers the whole exchange, the response body included. */
+  timeoutMs?: number;
 }
 
 export interface HttpResponse {
@@ -55,9 +58,26 @@ export function parseResponseBody<Body>(response: HttpResponse, schema: z.ZodTyp
   }
 }
 
+/** Returns null when the body does not match `schema`, as with the error page of a proxy. */
+export function findResponseBody<Body>(response: HttpResponse, schema: z.ZodType<Body>): Body | null {
+  try {
+    return parseResponseBody(response, schema);
+  } catch {
+    return null;
+  }
+}
+
+/** Returns 0 unless `error` is a response with a `Retry-After` in seconds. */
+export function getRetryAfterMs(error: unknown): number {
+  const seconds = error instanceof HttpError ? Number(error.response.headers.get('Retry-After')) : 0;
+  return seconds > 0 ? Math.min(seconds * 1000, MAX_RETRY_AFTER_MS) : 0;
+}
+
 export function createHttpClient(fetch: Fetch, serverUrl: string): HttpClient {
-  async function fetchResponse({ method, path, headers, body }: HttpRequest): Promise<HttpResponse> {
-    const signal = AbortSignal.timeout(REQUEST_TIMEOUT_MS);
+  async function fetchResponse({ method, path, headers, body, timeoutMs }: HttpRequest): Promise<HttpResponse> {
+    const controller = new AbortController();
+    const { signal } = controller;
+    const timer = setTimeout(() => controller.abort(), timeoutMs ?? REQUEST_TIMEOUT_MS);
     try {
       const response = await fetch(`${serverUrl}${path}`, {
         method,
@@ -68,6 +88,8 @@ export function createHttpClient(fetch: Fetch, serverUrl: string): HttpClient {
       return { status: response.status, headers: response.headers, text: await response.text() };
     } catch (error) {
       throw new NetworkError(signal.aborted ? 'timeout' : 'unreachable', error);
+    } finally {
+      clearTimeout(timer);
     }
   }
 

@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { Subject } from 'rxjs';
 import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqliteDatabase, SqliteDriver, SqlValue } from './sqlite-driver.ts';
@@ -20,6 +21,9 @@ export function createSqlList(values: readonly (string | number)[]): Sql {
 
 /** Runs one statement or transaction at a time, so that no reader sees an uncommitted write. */
 export class SqliteConnection implements SqlExecutor {
+  /** The error of each statement that failed, whoever ran it. */
+  readonly errors$ = new Subject<unknown>();
+
   private readonly database: SqliteDatabase;
   private readonly mutex = new Mutex();
 
@@ -36,16 +40,16 @@ export class SqliteConnection implements SqlExecutor {
     const commitListeners: (() => void)[] = [];
     const transaction: SqlTransaction = {
       executeSql: (query) => this.executeUnlocked(query),
-      executeScript: (script) => this.database.executeScript(script),
+      executeScript: (script) => this.reportFailure(this.database.executeScript(script)),
       addCommitListener: (listener) => commitListeners.push(listener),
     };
 
     return this.mutex.runExclusive(async () => {
       let result: Result;
       try {
-        await this.database.executeScript('BEGIN IMMEDIATE');
+        await transaction.executeScript('BEGIN IMMEDIATE');
         result = await runStatements(transaction);
-        await this.database.executeScript('COMMIT');
+        await transaction.executeScript('COMMIT');
       } catch (error) {
         // After some errors, such as a full disk, SQLite has rolled back already and refuses a second ROLLBACK.
         await this.database.executeScript('ROLLBACK').catch(() => {});
@@ -61,7 +65,14 @@ export class SqliteConnection implements SqlExecutor {
   }
 
   private executeUnlocked<Row>(query: Sql): Promise<Row[]> {
-    return this.database.executeStatement(query.sql, query.values as SqlValue[]);
+    return this.reportFailure(this.database.executeStatement(query.sql, query.values as SqlValue[]));
+  }
+
+  private reportFailure<Result>(execution: Promise<Result>): Promise<Result> {
+    return execution.catch((error: unknown) => {
+      this.errors$.next(error);
+      throw error;
+    });
   }
 }
 

@@ -25,6 +25,9 @@ import sql, { raw, type Sql } from 'sql-template-tag';
 
 import { createSqlList, type SqlExecutor, type SqliteConnection, type SqlTransaction } from './sqlite-connection.ts';
 
+/** RxDB holds several pages of changes in memory, and records its push progress only after a whole page. */
+const MAX_CHANGE_PAGE_BYTES = 1_000_000;
+
 /** A write sequence rather than RxDB's default write time, which loses writes after the clock is set back. */
 interface SequenceCheckpoint {
   sequence: number;
@@ -54,6 +57,7 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   private readonly table: Sql;
   private readonly primaryPath: StringKeys<Document>;
   private readonly changes$ = new Subject<ChangeEventBulk<Document>>();
+  private lastWriteFailure: { error: unknown } | null = null;
 
   constructor(
     connection: SqliteConnection,
@@ -73,8 +77,21 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       CREATE TABLE IF NOT EXISTS ${this.table} (id TEXT NOT NULL UNIQUE, sequence INTEGER NOT NULL UNIQUE, document TEXT NOT NULL)`);
   }
 
-  bulkWrite(rows: BulkWriteRow<Document>[], context: string): Promise<RxStorageBulkWriteResponse<Document>> {
-    return this.connection.runTransaction((transaction) => this.writeRows(transaction, rows, context));
+  /**
+   * Fails when a write that was queued earlier fails. RxDB queues its push checkpoint behind the metadata of pulled
+   * records; if only the checkpoint were stored, those records would never update again.
+   */
+  async bulkWrite(rows: BulkWriteRow<Document>[], context: string): Promise<RxStorageBulkWriteResponse<Document>> {
+    const knownFailure = this.lastWriteFailure;
+    try {
+      return await this.connection.runTransaction((transaction) => {
+        if (this.lastWriteFailure !== knownFailure) throw this.lastWriteFailure?.error;
+        return this.writeRows(transaction, rows, context);
+      });
+    } catch (error) {
+      this.lastWriteFailure = { error };
+      throw error;
+    }
   }
 
   /** `bulkWrite` inside the caller's transaction, which lets a command read and write atomically. */
@@ -144,9 +161,13 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     checkpoint?: SequenceCheckpoint,
   ): Promise<{ documents: RxDocumentData<Document>[]; checkpoint: SequenceCheckpoint }> {
     const sinceSequence = checkpoint?.sequence ?? 0;
-    const rows = await this.connection.executeSql<{ sequence: number; document: string }>(
-      sql`SELECT sequence, document FROM ${this.table} WHERE sequence > ${sinceSequence} ORDER BY sequence LIMIT ${limit}`,
-    );
+    const rows = await this.connection.executeSql<{ sequence: number; document: string }>(sql`
+      WITH page AS (
+        SELECT sequence, octet_length(document) AS size FROM ${this.table}
+        WHERE sequence > ${sinceSequence} ORDER BY sequence LIMIT ${limit}
+      ), offsets AS (SELECT sequence, sum(size) OVER (ORDER BY sequence) - size AS start_offset FROM page)
+      SELECT sequence, document FROM offsets CROSS JOIN ${this.table} USING (sequence)
+      WHERE start_offset < ${MAX_CHANGE_PAGE_BYTES} ORDER BY sequence`);
     return {
       documents: rows.map((row) => JSON.parse(row.document)),
       checkpoint: { sequence: rows.at(-1)?.sequence ?? sinceSequence },

@@ -1,4 +1,4 @@
-import type { RecordOf, RecordType } from '@tracker/domain';
+import type { AnyRecord, RecordOf, RecordType } from '@tracker/domain';
 import type { RxCollection } from 'rxdb/plugins/core';
 import { filter, map, type Observable, ReplaySubject, takeUntil } from 'rxjs';
 import { v7 as createUuidV7 } from 'uuid';
@@ -28,9 +28,11 @@ export class RecordStore extends RecordReader {
   readonly collection: RxCollection<RecordDocument>;
   /** The documents of each committed write, from a command or from sync. */
   readonly writtenDocuments$: Observable<RecordDocument[]>;
+  readonly storageErrors$: Observable<unknown>;
 
   private readonly options: RecordStoreOptions;
   private readonly closed$ = new ReplaySubject<void>(1);
+  private readonly editBases = new Set<AnyRecord>();
 
   constructor(options: RecordStoreOptions) {
     super(options.connection);
@@ -39,6 +41,7 @@ export class RecordStore extends RecordReader {
     this.deviceId = options.deviceId;
     this.clock = options.clock;
     this.collection = options.collection;
+    this.storageErrors$ = options.connection.errors$;
     // Not `collection.$`, which retains every event.
     this.writtenDocuments$ = this.collection.eventBulks$.pipe(
       map(({ events }) => events.map((event) => event.documentData)),
@@ -57,12 +60,22 @@ export class RecordStore extends RecordReader {
         ownerId: this.ownerId,
         deviceId: this.deviceId,
         timestamp: new Date(this.clock.getTime()).toISOString(),
+        editBases: [...this.editBases],
         createId: () => this.createId(),
       });
       const result = await runCommand(transaction);
       await transaction.flushWrites();
       return result;
     });
+  }
+
+  /**
+   * Declares that an open form started from `record`. If sync then changes its long text and a command overwrites
+   * that, the text that the user never saw is kept as a text conflict. Returns the function that ends the declaration.
+   */
+  registerEditBase(record: AnyRecord): () => void {
+    this.editBases.add(record);
+    return () => void this.editBases.delete(record);
   }
 
   /** Reruns `runQuery` after each write to one of `types`. Completes when the store closes. */

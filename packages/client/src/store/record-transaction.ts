@@ -3,6 +3,7 @@ import {
   deriveCascades,
   editRecord,
   type FieldValues,
+  findOverwrittenText,
   getFieldValue,
   type NewFields,
   RECORD_SCHEMAS,
@@ -23,6 +24,8 @@ interface TransactionContext {
   ownerId: string;
   deviceId: string;
   timestamp: string;
+  /** The records that open forms started from. */
+  editBases: AnyRecord[];
   createId(): string;
 }
 
@@ -68,7 +71,10 @@ export class RecordTransaction extends RecordReader {
   /** `record` must be its latest state in this transaction. Returns the new state. */
   updateRecord<Edited extends AnyRecord>(record: Edited, changes: Partial<NoInfer<Edited>>): Edited {
     const editedRecord = editRecord(record, parseChanges(record, changes), this.context);
-    return editedRecord === record ? record : this.putRecord(editedRecord);
+    if (editedRecord === record) return record;
+
+    this.keepUnseenText(record, editedRecord);
+    return this.putRecord(editedRecord);
   }
 
   deleteRecord(record: AnyRecord): void {
@@ -81,12 +87,30 @@ export class RecordTransaction extends RecordReader {
     return record;
   }
 
+  /** Offers the records for push again, unchanged. */
+  async markPending(ids: string[]): Promise<void> {
+    await this.flushWrites();
+    const documents = await this.context.storage.readDocumentsById(this.sqlTransaction, ids);
+    const rows = [...documents.values()].map((document) => this.createWriteRow(document.record, document));
+    await this.context.storage.writeRows(this.sqlTransaction, rows, 'command');
+  }
+
   flushWrites(): Promise<void> {
     const records = [...this.bufferedRecords.values()];
     this.bufferedRecords.clear();
     // Chained, so that concurrent reads all wait for the write.
     if (records.length > 0) this.lastFlush = this.lastFlush.then(() => this.writeRecords(records));
     return this.lastFlush;
+  }
+
+  private keepUnseenText(record: AnyRecord, editedRecord: AnyRecord): void {
+    const { editBases, deviceId } = this.context;
+    const editBase = editBases.find(({ id }) => id === record.id);
+    if (!editBase) return;
+
+    const seenEdits = { ...editBase.versionVector, [deviceId]: editedRecord.versionVector[deviceId] ?? '' };
+    const conflict = findOverwrittenText(record, { ...editedRecord, versionVector: seenEdits });
+    if (conflict) this.putRecord(conflict);
   }
 
   private async writeRecords(records: AnyRecord[]): Promise<void> {

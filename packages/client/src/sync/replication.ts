@@ -1,13 +1,18 @@
-import type { AnyRecord, Checkpoint } from '@tracker/domain';
+import { type AnyRecord, type Checkpoint, DEFAULT_BATCH_SIZE } from '@tracker/domain';
 import { Mutex } from 'async-mutex';
 import type { ReplicationPullHandlerResult, RxReplicationWriteToMasterRow, WithDeleted } from 'rxdb/plugins/core';
 import { replicateRxCollection, type RxReplicationState } from 'rxdb/plugins/replication';
-import { firstValueFrom, from, race, Subject } from 'rxjs';
+import { firstValueFrom, from, race, Subject, type Subscription } from 'rxjs';
+import sql from 'sql-template-tag';
 
 import { isSameSyncedDocument, type RecordDocument } from '../store/record-document.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { pushInBatches } from './push-batches.ts';
 import type { SyncApi } from './sync-api.ts';
-import { countUnsyncedRecords } from './sync-queries.ts';
+import { requeueRecords } from './sync-commands.ts';
+import { hasPendingRecords } from './sync-queries.ts';
+
+const REPLICATION_IDENTIFIER = 'server';
 
 type PushRow = RxReplicationWriteToMasterRow<RecordDocument>;
 
@@ -35,24 +40,29 @@ export class Replication {
   private readonly requestMutex = new Mutex();
   /** Emits no values. Errors with the first failure, also for later subscribers. */
   private readonly failure$ = new Subject<never>();
+  private readonly storageErrorSubscription: Subscription;
   private cancellation: Promise<void> | null = null;
+  private startedPushCount = 0;
   private startedPullCount = 0;
   /** The ordinal of the latest pull request that reached the end of the server's changes. */
   private lastFinalPullNumber = 0;
 
-  constructor(store: RecordStore, api: SyncApi, batchSize: number) {
+  constructor(store: RecordStore, api: SyncApi) {
     this.store = store;
     this.api = api;
     this.state = replicateRxCollection<RecordDocument, Checkpoint>({
-      replicationIdentifier: 'server',
+      replicationIdentifier: REPLICATION_IDENTIFIER,
       collection: store.collection,
       live: true,
       retryTime: 0,
       // That option calls `pause()`, which marks an unsent record as pushed.
       toggleOnDocumentVisible: false,
-      pull: { batchSize, handler: (checkpoint, limit) => this.runHandler(() => this.pullPage(checkpoint, limit)) },
+      pull: {
+        batchSize: DEFAULT_BATCH_SIZE,
+        handler: (checkpoint) => this.runHandler(() => this.pullPage(checkpoint)),
+      },
       push: {
-        batchSize,
+        batchSize: DEFAULT_BATCH_SIZE,
         handler: (rows) => this.runHandler(() => this.pushRows(rows)),
         // Lets a pulled record's metadata be written before the push checkpoint passes that record. After a kill
         // between the two in the other order, the record would never update again.
@@ -60,16 +70,28 @@ export class Replication {
       },
     });
     this.state.error$.subscribe((error) => void this.cancel(error));
+    // RxDB reports no failed read of a checkpoint or of the changes to push, and `awaitInSync` then never settles.
+    this.storageErrorSubscription = store.storageErrors$.subscribe((error) => void this.cancel(error));
+    // RxDB never removes the close hook that it has just added, which retains the replication and makes the store's
+    // `close()` reject after a storage error. The sync engine cancels the replication before the store closes.
+    store.collection.onClose.pop();
   }
 
   /** Resolves when nothing is pending and a pull that began after this call has reached the end. */
   async waitUntilInSync(): Promise<void> {
     const requiredPullNumber = this.startedPullCount + 1;
+    let isPending = false;
     do {
-      // RxDB does not poll.
+      const previousPushCount = this.startedPushCount;
+      const wasPending: boolean = isPending;
+      // RxDB does not poll, and it stops at a page that is shorter than its own batch size.
       this.state.reSync();
       await this.waitUntilIdle();
-    } while (this.lastFinalPullNumber < requiredPullNumber || (await this.hasPendingRecords()));
+      isPending = await hasPendingRecords(this.store);
+      // A pending record behind the push checkpoint is never offered again, and would block every pull.
+      if (wasPending && isPending && this.startedPushCount === previousPushCount)
+        await requeueRecords(this.store, 'pending');
+    } while (isPending || this.lastFinalPullNumber < requiredPullNumber);
     // The final page may have arrived without being stored yet.
     await this.waitUntilIdle();
   }
@@ -80,6 +102,7 @@ export class Replication {
 
   cancel(reason: unknown = new Error('replication was cancelled')): Promise<void> {
     this.failure$.error(reason);
+    this.storageErrorSubscription.unsubscribe();
     // RxDB's `cancel()` rejects after a failed checkpoint write, by which point it has stopped the replication.
     this.cancellation ??= this.state.cancel().catch(() => {});
     return this.cancellation;
@@ -89,11 +112,6 @@ export class Replication {
     // A failed checkpoint write never reaches `error$`; it rejects `awaitInSync` instead.
     const idle$ = from(this.state.awaitInSync().catch((error) => this.cancel(error)));
     await firstValueFrom(race(this.failure$, idle$));
-  }
-
-  private async hasPendingRecords(): Promise<boolean> {
-    const { pendingCount } = await countUnsyncedRecords(this.store);
-    return pendingCount > 0;
   }
 
   /** Without the mutex push batches go out concurrently, and without the idle wait pulled pages pile up in memory. */
@@ -113,23 +131,39 @@ export class Replication {
 
   private async pullPage(
     checkpoint: Checkpoint | undefined,
-    limit: number,
   ): Promise<ReplicationPullHandlerResult<RecordDocument, Checkpoint>> {
     // RxDB drops a pulled record whose local copy is unacknowledged, and still advances the checkpoint.
-    if (await this.hasPendingRecords()) return { documents: [], checkpoint };
+    if (await hasPendingRecords(this.store)) return { documents: [], checkpoint };
 
     const pullNumber = ++this.startedPullCount;
-    const page = await this.api.pullRecords(checkpoint, limit);
-    if (page.records.length < limit) this.lastFinalPullNumber = pullNumber;
+    const page = await this.api.pullRecords(checkpoint);
+    if (page.isLast) this.lastFinalPullNumber = pullNumber;
     return { documents: page.records.map(createSyncedDocument), checkpoint: page.checkpoint };
   }
 
-  /** Returns every pushed row as a conflict, which makes RxDB store the server's result as `synced`. */
+  /** Returns every pushed row as a conflict, which makes RxDB store it as `synced` or `rejected`. */
   private async pushRows(rows: PushRow[]): Promise<WithDeleted<RecordDocument>[]> {
     const records = rows.filter(isPushRequired).map((row) => row.newDocumentState.record);
     if (records.length === 0) return [];
 
-    const conflicts = new Map((await this.api.pushRecords(records)).map((record) => [record.id, record]));
-    return records.map((record) => createSyncedDocument(conflicts.get(record.id) ?? record));
+    this.startedPushCount++;
+    return (await pushInBatches(this.api, records)).map((document) => ({ ...document, _deleted: false }));
   }
+}
+
+/** Makes the next replication push every record and pull from the start. No replication may be running. */
+export async function resetReplication(store: RecordStore): Promise<void> {
+  await store.collection.database.requestIdlePromise();
+  // One statement, because reading every record into memory would not fit on a phone.
+  await store.executeSql(sql`
+    UPDATE records SET document = json_remove(json_set(document, '$.syncState', 'pending'), '$.rejectionReason')
+    WHERE sync_state <> 'pending'`);
+  await replicateRxCollection({
+    replicationIdentifier: REPLICATION_IDENTIFIER,
+    collection: store.collection,
+    autoStart: false,
+    toggleOnDocumentVisible: false,
+    // RxDB requires a handler, also for a replication that never starts.
+    push: { handler: async () => [] },
+  }).remove();
 }

@@ -1,13 +1,14 @@
-import { DEFAULT_BATCH_SIZE, RECORD_TYPES } from '@tracker/domain';
+import { RECORD_TYPES } from '@tracker/domain';
 import { BehaviorSubject, combineLatest, map, type Observable, type Subscription } from 'rxjs';
 
-import { type HttpClient, HttpError, NetworkError } from '../http/http-client.ts';
+import { hasHttpStatus, type HttpClient, HttpError, NetworkError } from '../http/http-client.ts';
 import { getLocalValue, setLocalValue } from '../sqlite/local-values.ts';
 import type { RecordStore } from '../store/record-store.ts';
-import { Replication } from './replication.ts';
-import { createSyncApi, type SyncApi } from './sync-api.ts';
+import { Replication, resetReplication } from './replication.ts';
+import { SyncApi } from './sync-api.ts';
 import { countUnsyncedRecords, type UnsyncedCounts } from './sync-queries.ts';
 import { type DeviceSignals, observeSyncTriggers } from './sync-triggers.ts';
+import { loadSyncWatermark, type SyncWatermark } from './sync-watermark.ts';
 
 const LAST_SYNCED_AT_KEY = 'lastSyncedAt';
 const MIN_RETRY_DELAY_MS = 1000;
@@ -22,6 +23,14 @@ interface SyncActivity {
 
 export type SyncStatus = SyncActivity & UnsyncedCounts;
 
+interface SyncEngineOptions {
+  store: RecordStore;
+  httpClient: HttpClient;
+  signals: DeviceSignals;
+  watermark: SyncWatermark;
+  lastSyncedAt: string | null;
+}
+
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';
   return error instanceof HttpError ? 'server_error' : 'device_error';
@@ -31,19 +40,20 @@ function classifyFailure(error: unknown): SyncActivity['failure'] {
 export class SyncEngine {
   private readonly store: RecordStore;
   private readonly api: SyncApi;
+  private readonly watermark: SyncWatermark;
   private readonly activity$: BehaviorSubject<SyncActivity>;
   private readonly triggerSubscription: Subscription;
   private replication: Replication | null = null;
-  private batchSize = DEFAULT_BATCH_SIZE;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private lastRun = Promise.resolve();
   private isRunQueued = false;
   private isClosed = false;
 
-  constructor(store: RecordStore, api: SyncApi, signals: DeviceSignals, lastSyncedAt: string | null) {
+  constructor({ store, httpClient, signals, watermark, lastSyncedAt }: SyncEngineOptions) {
     this.store = store;
-    this.api = api;
+    this.api = new SyncApi(httpClient, store.clock, watermark);
+    this.watermark = watermark;
     this.activity$ = new BehaviorSubject<SyncActivity>({ isSyncing: false, failure: null, lastSyncedAt });
     this.triggerSubscription = observeSyncTriggers(store, signals).subscribe(() => void this.syncNow());
   }
@@ -77,19 +87,34 @@ export class SyncEngine {
     clearTimeout(this.retryTimer);
     this.activity$.next({ ...this.activity$.value, isSyncing: true });
     try {
-      // The live replication pushes between runs too, and may have failed there.
-      if (this.replication?.isCancelled()) await this.discardReplication();
-      if (this.isClosed) return;
-      this.replication ??= new Replication(this.store, this.api, this.batchSize);
-      await this.replication.waitUntilInSync();
+      await this.replicateRecords().catch((error: unknown) => {
+        // The server was restored from a backup. The watermark is now invalid, so the second attempt resets.
+        if (!hasHttpStatus(error, 409)) throw error;
+        return this.replicateRecords();
+      });
 
       const lastSyncedAt = new Date(this.store.clock.getTime()).toISOString();
       await setLocalValue(this.store, LAST_SYNCED_AT_KEY, lastSyncedAt);
       this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      this.api.batchLimits.reset();
       this.activity$.next({ isSyncing: false, failure: null, lastSyncedAt });
     } catch (error) {
       await this.handleFailure(error);
     }
+  }
+
+  private async replicateRecords(): Promise<void> {
+    // The live replication pushes between runs too, and may have failed there.
+    if (this.replication?.isCancelled()) await this.discardReplication();
+    if (!this.watermark.isValid()) {
+      await this.discardReplication();
+      await resetReplication(this.store);
+      await this.watermark.clear();
+    }
+    if (this.isClosed) throw new Error('the sync engine is closed');
+
+    this.replication ??= new Replication(this.store, this.api);
+    await this.replication.waitUntilInSync();
   }
 
   private async discardReplication(): Promise<void> {
@@ -99,10 +124,8 @@ export class SyncEngine {
 
   private async handleFailure(error: unknown): Promise<void> {
     await this.discardReplication();
-    // On a slow link, a smaller batch may fit within the timeout.
-    if (error instanceof NetworkError && error.reason === 'timeout') this.batchSize = Math.ceil(this.batchSize / 2);
-
-    this.retryTimer = setTimeout(() => void this.syncNow(), this.retryDelayMs);
+    const delayMs = Math.max(this.retryDelayMs, this.api.getRemainingRetryAfterMs());
+    this.retryTimer = setTimeout(() => void this.syncNow(), delayMs);
     this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     this.activity$.next({ ...this.activity$.value, isSyncing: false, failure: classifyFailure(error) });
   }
@@ -114,5 +137,5 @@ export async function startSyncEngine(
   signals: DeviceSignals,
 ): Promise<SyncEngine> {
   const lastSyncedAt = await getLocalValue<string>(store, LAST_SYNCED_AT_KEY);
-  return new SyncEngine(store, createSyncApi(httpClient, store.clock), signals, lastSyncedAt);
+  return new SyncEngine({ store, httpClient, signals, watermark: await loadSyncWatermark(store), lastSyncedAt });
 }

@@ -1,15 +1,55 @@
+import { type AnyRecord, RECORD_TYPES } from '@tracker/domain';
+import type { Observable } from 'rxjs';
 import sql from 'sql-template-tag';
 
+import type { RecordDocument } from '../store/record-document.ts';
 import type { RecordReader } from '../store/record-reader.ts';
+import type { RecordStore } from '../store/record-store.ts';
 
 export interface UnsyncedCounts {
   pendingCount: number;
   rejectedCount: number;
 }
 
+export interface SyncError {
+  record: AnyRecord;
+  /** In the server's words. */
+  reason: string;
+}
+
+// SQLite uses a partial index only when the query repeats the index's condition.
+const UNSYNCED_RECORDS = sql`records WHERE sync_state <> 'synced'`;
+
 export async function countUnsyncedRecords(reader: RecordReader): Promise<UnsyncedCounts> {
   const rows = await reader.executeSql<{ syncState: string; count: number }>(sql`
-    SELECT sync_state AS syncState, count(*) AS count FROM records WHERE sync_state <> 'synced' GROUP BY sync_state`);
+    SELECT sync_state AS syncState, count(*) AS count FROM ${UNSYNCED_RECORDS} GROUP BY sync_state`);
   const counts = new Map(rows.map((row) => [row.syncState, row.count]));
   return { pendingCount: counts.get('pending') ?? 0, rejectedCount: counts.get('rejected') ?? 0 };
+}
+
+export async function hasPendingRecords(reader: RecordReader): Promise<boolean> {
+  const rows = await reader.executeSql(sql`SELECT 1 FROM ${UNSYNCED_RECORDS} AND sync_state = 'pending' LIMIT 1`);
+  return rows.length > 0;
+}
+
+export function observeSyncErrorCount(store: RecordStore): Observable<number> {
+  return store.observeQuery(RECORD_TYPES, async () => {
+    const [row] = await store.executeSql<{ count: number }>(
+      sql`SELECT count(*) AS count FROM ${UNSYNCED_RECORDS} AND sync_state = 'rejected'`,
+    );
+    return row?.count ?? 0;
+  });
+}
+
+/** Includes deleted records, whose deletion is what the server rejected. */
+export function observeSyncErrors(store: RecordStore, limit: number): Observable<SyncError[]> {
+  return store.observeQuery(RECORD_TYPES, async () => {
+    const rows = await store.executeSql<{ document: string }>(
+      sql`SELECT document FROM ${UNSYNCED_RECORDS} AND sync_state = 'rejected' ORDER BY row_id LIMIT ${limit}`,
+    );
+    return rows.map((row) => {
+      const { record, rejectionReason = '' }: RecordDocument = JSON.parse(row.document);
+      return { record, reason: rejectionReason };
+    });
+  });
 }
