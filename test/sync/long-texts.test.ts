@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { MAX_LONG_TEXT_LENGTH } from '@tracker/domain';
+import { startTestServer } from '@tracker/server/test';
+
+import { signInTwoDevices, syncDevices } from '../support/devices.ts';
+
+const server = await startTestServer();
+after(() => server.close());
+
+test('1,000 records of the longest text sync from one device to another', async () => {
+  const [deviceA, deviceB] = await signInTwoDevices(server);
+  const description = 'x'.repeat(MAX_LONG_TEXT_LENGTH);
+  await deviceA.store.runTransaction((transaction) => {
+    for (let index = 0; index < 1000; index++) transaction.insertRecord('projects', { name: 'Tidepool', description });
+  });
+
+  await syncDevices(deviceA, deviceB);
+
+  const projects = await deviceB.store.findRecords('projects');
+  assert.equal(projects.filter((project) => project.description === description).length, 1000);
+});
