@@ -1,2 +1,3 @@
+export * from './deployment-queries.ts';
 export * from './environment-commands.ts';
 export * from './environment-queries.ts';

@@ -1,2 +1,3 @@
+export * from './activity-queries.ts';
 export * from './project-commands.ts';
 export * from './project-queries.ts';

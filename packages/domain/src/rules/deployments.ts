@@ -28,3 +28,22 @@ export function diffDeployments(initialDrafts: DeploymentDraft[], editedDrafts: 
     removedIds: [...initialDraftsById.keys()].filter((id) => !editedIds.has(id)),
   };
 }
+
+/**
+ * Keeps each environment's latest deployment per deliverable, with `deliverableIds` narrowed to those deliverables.
+ * A build without deliverables is kept until the next deployment to its environment. `deployments` are newest first.
+ */
+export function selectLatestDeployments<Selected extends { environmentId: string; deliverableIds: string[] }>(
+  deployments: readonly Selected[],
+): Selected[] {
+  const seenIdsByEnvironment = new Map<string, string[]>();
+
+  return deployments.flatMap((deployment) => {
+    const seenIds = seenIdsByEnvironment.get(deployment.environmentId);
+    const deliverableIds = deployment.deliverableIds.filter((id) => !seenIds?.includes(id));
+    if (seenIds && deliverableIds.length === 0) return [];
+
+    seenIdsByEnvironment.set(deployment.environmentId, [...(seenIds ?? []), ...deliverableIds]);
+    return { ...deployment, deliverableIds };
+  });
+}

@@ -1,0 +1,100 @@
+import { compareVersionLabels, type Deployment, selectLatestDeployments } from '@tracker/domain';
+import type { Observable } from 'rxjs';
+import sql, { type Sql } from 'sql-template-tag';
+
+import { getDeliverables } from '../deliverables/deliverable-queries.ts';
+import type { RecordReader } from '../store/record-reader.ts';
+import type { RecordStore } from '../store/record-store.ts';
+import { getEnvironments } from './environment-queries.ts';
+
+const OBSERVED_TYPES = ['deployments', 'builds', 'versions', 'deliverables', 'environments'] as const;
+
+interface DeployedBuild extends Pick<Deployment, 'id' | 'buildId' | 'environmentId' | 'deployedAt' | 'note'> {
+  buildNumber: string;
+  builtAt: string;
+  versionId: string;
+  versionLabel: string;
+  deliverableIds: string[];
+}
+
+export interface DeploymentSummary extends DeployedBuild {
+  deliverableNames: string[];
+}
+
+/** Newest first. SQLite treats a negative `limit` as none. */
+async function findDeployedBuilds(reader: RecordReader, condition: Sql, limit = -1): Promise<DeployedBuild[]> {
+  const rows = await reader.executeSql<Omit<DeployedBuild, 'deliverableIds'> & { deliverableIds: string }>(sql`
+    SELECT deployments.id, build_id AS buildId, environment_id AS environmentId, deployed_at AS deployedAt, note,
+      number AS buildNumber, built_at AS builtAt, version_id AS versionId, label AS versionLabel,
+      deliverable_ids AS deliverableIds
+    FROM deployments CROSS JOIN builds ON builds.id = build_id CROSS JOIN versions ON versions.id = version_id
+    WHERE ${condition} ORDER BY deployed_at DESC, deployments.created_at DESC, deployments.id DESC LIMIT ${limit}`);
+  return rows.map((row) => ({ ...row, deliverableIds: JSON.parse(row.deliverableIds) }));
+}
+
+async function addDeliverableNames(
+  reader: RecordReader,
+  projectId: string,
+  deployments: DeployedBuild[],
+): Promise<DeploymentSummary[]> {
+  const deliverables = await getDeliverables(reader, projectId);
+  return deployments.map((deployment) => ({
+    ...deployment,
+    deliverableNames: deliverables.filter(({ id }) => deployment.deliverableIds.includes(id)).map(({ name }) => name),
+  }));
+}
+
+async function getLatestDeployments(reader: RecordReader, projectId: string): Promise<DeploymentSummary[]> {
+  const deployments = await findDeployedBuilds(reader, sql`project_id = ${projectId}`);
+  return addDeliverableNames(reader, projectId, selectLatestDeployments(deployments));
+}
+
+/** What each of a project's environments runs, newest first. An entry names the deliverables it is the latest for. */
+export function observeLatestDeployments(store: RecordStore, projectId: string): Observable<DeploymentSummary[]> {
+  return store.observeQuery(OBSERVED_TYPES, () => getLatestDeployments(store, projectId));
+}
+
+/** Newest first. */
+export function observeDeploymentHistory(
+  store: RecordStore,
+  { projectId, environmentId }: { projectId: string; environmentId: string },
+  limit: number,
+): Observable<DeploymentSummary[]> {
+  return store.observeQuery(OBSERVED_TYPES, async () =>
+    addDeliverableNames(
+      store,
+      projectId,
+      await findDeployedBuilds(store, sql`environment_id = ${environmentId}`, limit),
+    ),
+  );
+}
+
+export interface VersionAvailability {
+  environmentId: string;
+  environmentName: string;
+  /** `partial`: only some of the environment's deliverables have the version. */
+  status: 'deployed' | 'partial' | 'absent';
+  /** The environment's latest deployments that have the version. */
+  deployments: DeploymentSummary[];
+}
+
+/** One entry per environment of the version's project. A higher version is taken to contain the lower ones. */
+export function observeVersionAvailability(
+  store: RecordStore,
+  versionId: string | null,
+): Observable<VersionAvailability[]> {
+  return store.observeQuery(OBSERVED_TYPES, async () => {
+    const version = await store.findRecord('versions', versionId);
+    if (!version) return [];
+
+    const latestDeployments = await getLatestDeployments(store, version.projectId);
+    const environments = await getEnvironments(store, version.projectId);
+    return environments.map(({ id: environmentId, name: environmentName }): VersionAvailability => {
+      const current = latestDeployments.filter((deployment) => deployment.environmentId === environmentId);
+      const deployments = current.filter(({ versionLabel }) => compareVersionLabels(versionLabel, version.label) >= 0);
+      const availability = { environmentId, environmentName, deployments };
+      if (deployments.length === 0) return { ...availability, status: 'absent' };
+      return { ...availability, status: deployments.length < current.length ? 'partial' : 'deployed' };
+    });
+  });
+}
