@@ -1,5 +1,6 @@
 import {
   changeIssueStage,
+  createBuild,
   createIssue,
   createJournalEntry,
   createProject,
@@ -11,6 +12,7 @@ import {
   resolveTextConflict,
   setAllowStageSkip,
   setFeatureEnabled,
+  updateBuild,
   updateIssue,
   updateJournalEntry,
   updateProject,
@@ -42,6 +44,7 @@ interface EntityCommands {
 const ENTITY_COMMANDS: Partial<Record<EntityType, EntityCommands>> = {
   projects: { create: createProject, update: updateProject },
   versions: { create: createVersion, update: updateVersion },
+  builds: { create: createBuild, update: updateBuild },
   issues: { create: createIssue, update: updateIssue },
   reporters: { create: createReporter, update: updateReporter },
   journal_entries: { create: createJournalEntry, update: updateJournalEntry },

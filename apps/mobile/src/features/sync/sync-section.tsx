@@ -1,9 +1,13 @@
-import type { SyncStatus } from '@tracker/client';
+import { observeTextConflictCount, type SyncStatus } from '@tracker/client';
 import Cloud from 'lucide-react-native/icons/cloud';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import type { ReactNode } from 'react';
 
 import { useSession } from '../../data/session-context.ts';
+import { useLiveQuery } from '../../data/use-live-query.ts';
+import { useAppNavigation } from '../../navigation/route-types.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { formatCount, formatTimestamp } from '../../ui/format.ts';
@@ -18,17 +22,20 @@ const FAILURE_LABELS: Record<NonNullable<SyncStatus['failure']>, string> = {
   device_error: "Can't sync on this device",
 };
 
-function formatStatus({ failure, pendingCount, lastSyncedAt }: SyncStatus): string {
+function formatStatus({ failure, pendingCount, rejectedCount, lastSyncedAt }: SyncStatus): string {
   const pendingText = `${formatCount(pendingCount, 'change')} pending`;
   if (failure) return `${FAILURE_LABELS[failure]} — ${pendingText}`;
   if (pendingCount > 0) return pendingText;
+  if (rejectedCount > 0) return `${formatCount(rejectedCount, 'change')} not synced`;
   return lastSyncedAt ? 'Up to date' : 'Syncing…';
 }
 
 export function SyncSection(): ReactNode {
   const { syncEngine } = useSession();
   const { clock } = useServices();
+  const navigation = useAppNavigation();
   const status = useSyncStatus();
+  const conflictCount = useLiveQuery(observeTextConflictCount) ?? 0;
   if (!status) return null;
 
   return (
@@ -43,6 +50,22 @@ export function SyncSection(): ReactNode {
               : 'Not synced yet'
           }
         />
+        {status.rejectedCount > 0 && (
+          <ListRow
+            icon={CloudAlert}
+            title={formatCount(status.rejectedCount, 'sync error')}
+            subtitle="Saved on this device only"
+            onPress={() => navigation.navigate('SyncErrors')}
+          />
+        )}
+        {conflictCount > 0 && (
+          <ListRow
+            icon={GitCompareArrows}
+            title={formatCount(conflictCount, 'text conflict')}
+            subtitle="Edited on two devices"
+            onPress={() => navigation.navigate('TextConflicts')}
+          />
+        )}
         <Button label="Sync now" variant="plain" isBusy={status.isSyncing} onPress={() => syncEngine.syncNow()} />
       </RowGroup>
     </Section>
