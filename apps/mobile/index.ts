@@ -19,6 +19,7 @@ import { composeEmail } from './src/native/mail-composer.ts';
 import { MediaThumbnail } from './src/native/media-thumbnail.tsx';
 import { ButtonMenu, RowMenu } from './src/native/menus.tsx';
 import { getRandomBytes } from './src/native/random-bytes.ts';
+import { shareFile, shareText } from './src/native/share-sheet.ts';
 import { sqliteDriver } from './src/native/sqlite-driver.ts';
 import type { Services } from './src/services.ts';
 
@@ -41,6 +42,8 @@ const services: Services = {
   viewFile,
   composeEmail,
   openUrl,
+  shareFile,
+  shareText,
   clipboard,
   MediaThumbnail,
   ButtonMenu,

@@ -7,6 +7,7 @@ import { registerRootComponent } from 'expo';
 
 import { MediaThumbnail, pickFiles, pickMedia, viewFile } from './src/browser-files.tsx';
 import { composeEmail } from './src/browser-mail.ts';
+import { shareFile, shareText } from './src/browser-sharing.ts';
 import { isForeground$, isOnline$ } from './src/browser-signals.ts';
 import { ButtonMenu, DatePicker, RowMenu, showAlert } from './src/browser-ui.tsx';
 import { fileStore } from './src/file-store.ts';
@@ -36,6 +37,8 @@ const services: Services = {
     window.open(url, '_blank', 'noopener');
     return true;
   },
+  shareFile,
+  shareText,
   clipboard: {
     getText: () => navigator.clipboard.readText().catch(() => ''),
     setText: (text) => navigator.clipboard.writeText(text),

@@ -73,6 +73,9 @@ export interface Services extends ClientServices {
   composeEmail(message: EmailMessage): Promise<ComposeResult>;
   /** Resolves with false when no app handles the URL. */
   openUrl(url: string): Promise<boolean>;
+  /** Opens the share sheet. Resolves when it closes, whether or not the user shared. */
+  shareFile(uri: string, mimeType: string): Promise<void>;
+  shareText(text: string): Promise<void>;
   clipboard: Clipboard;
   MediaThumbnail: ComponentType<MediaThumbnailProps>;
   ButtonMenu: ComponentType<ButtonMenuProps>;

@@ -60,9 +60,12 @@ export class FakeFile {
     const descriptor = nodeFs.openSync(this.path, mode === 'r' ? nodeFs.constants.O_RDONLY : nodeFs.constants.O_WRONLY);
     FakeFile.openDescriptors.add(descriptor);
     return {
+      offset: 0,
       async readBytes(length: number) {
         const bytes = new Uint8Array(length);
-        return bytes.subarray(0, nodeFs.readSync(descriptor, bytes));
+        const byteCount = nodeFs.readSync(descriptor, bytes, { position: this.offset });
+        this.offset += byteCount;
+        return bytes.subarray(0, byteCount);
       },
       writeBytes: async (bytes: Uint8Array) => void nodeFs.writeSync(descriptor, bytes),
       close() {

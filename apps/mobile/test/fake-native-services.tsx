@@ -16,6 +16,8 @@ export function createFakeNativeServices() {
     viewFile: jest.fn(async () => true),
     composeEmail: jest.fn(async (): Promise<ComposeResult> => (Platform.OS === 'ios' ? 'sent' : 'unknown')),
     openUrl: jest.fn(async () => true),
+    shareFile: jest.fn<Promise<void>, [uri: string, mimeType: string]>().mockResolvedValue(),
+    shareText: jest.fn<Promise<void>, [text: string]>().mockResolvedValue(),
     clipboard: {
       getText: async () => clipboardText,
       setText: async (text: string) => void (clipboardText = text),

@@ -1,4 +1,4 @@
-import { FILE_CHUNK_SIZE, type FileStore } from '@tracker/client';
+import { FILE_CHUNK_SIZE, type FileStore, WHOLE_FILE } from '@tracker/client';
 
 const ROOT_URI = 'opfs:';
 
@@ -56,8 +56,8 @@ export const fileStore: FileStore = {
       .then((directory) => directory.removeEntry(name, { recursive: true }))
       .catch(ignoreNotFound);
   },
-  async *readChunks(uri) {
-    const file = await getFile(uri);
+  async *readChunks(uri, range = WHOLE_FILE) {
+    const file = (await getFile(uri)).slice(range.offset, range.offset + range.length);
     for (let offset = 0; offset < file.size; offset += FILE_CHUNK_SIZE)
       yield new Uint8Array(await file.slice(offset, offset + FILE_CHUNK_SIZE).arrayBuffer());
   },

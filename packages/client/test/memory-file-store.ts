@@ -1,4 +1,4 @@
-import { FILE_CHUNK_SIZE, type FileStore } from '../src/index.ts';
+import { FILE_CHUNK_SIZE, type FileStore, WHOLE_FILE } from '../src/index.ts';
 
 /** A file store in memory. A write beyond `capacityByteCount` fails and leaves a partial file, as on Android. */
 export class MemoryFileStore implements FileStore {
@@ -45,8 +45,8 @@ export class MemoryFileStore implements FileStore {
     for (const removedUri of [uri, ...this.getUris(uri)]) this.contentsByUri.delete(removedUri);
   }
 
-  async *readChunks(uri: string) {
-    const content = this.getContent(uri);
+  async *readChunks(uri: string, range = WHOLE_FILE) {
+    const content = this.getContent(uri).subarray(range.offset, range.offset + range.length);
     for (let offset = 0; offset < content.length; offset += FILE_CHUNK_SIZE)
       yield content.slice(offset, offset + FILE_CHUNK_SIZE);
   }

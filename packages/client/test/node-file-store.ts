@@ -3,7 +3,7 @@ import { copyFile, mkdir, readdir, rename, rm, statfs, writeFile } from 'node:fs
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
-import { FILE_CHUNK_SIZE, type FileStore } from '../src/index.ts';
+import { FILE_CHUNK_SIZE, type FileStore, WHOLE_FILE } from '../src/index.ts';
 
 async function prepareDestination(uri: string) {
   const path = fileURLToPath(uri);
@@ -25,7 +25,14 @@ export function createNodeFileStore(rootDirectory: string): FileStore {
     copyFile: async (sourceUri, uri) => copyFile(fileURLToPath(sourceUri), await prepareDestination(uri)),
     moveFile: async (sourceUri, uri) => rename(fileURLToPath(sourceUri), await prepareDestination(uri)),
     removePath: (uri) => rm(fileURLToPath(uri), { recursive: true, force: true }),
-    readChunks: (uri) => createReadStream(fileURLToPath(uri), { highWaterMark: FILE_CHUNK_SIZE }),
+    async *readChunks(uri, { offset, length } = WHOLE_FILE) {
+      if (length > 0)
+        yield* createReadStream(fileURLToPath(uri), {
+          highWaterMark: FILE_CHUNK_SIZE,
+          start: offset,
+          end: offset + length - 1,
+        });
+    },
     writeChunks: async (uri, chunks) => writeFile(await prepareDestination(uri), chunks),
   };
 }

@@ -1,4 +1,4 @@
-import { FILE_CHUNK_SIZE, type FileStore } from '@tracker/client';
+import { FILE_CHUNK_SIZE, type FileStore, WHOLE_FILE } from '@tracker/client';
 import { File, FileMode } from 'expo-file-system';
 import BlobUtil from 'react-native-blob-util';
 
@@ -31,13 +31,16 @@ async function prepareDestination(uri: string): Promise<string> {
 }
 
 // Chunks go through expo-file-system, because react-native-blob-util passes bytes as base64 or as arrays of numbers.
-async function* readChunks(uri: string): AsyncIterable<Uint8Array> {
+async function* readChunks(uri: string, range = WHOLE_FILE): AsyncIterable<Uint8Array> {
   const handle = new File(uri).open(FileMode.ReadOnly);
   try {
-    let chunk = await handle.readBytes(FILE_CHUNK_SIZE);
-    while (chunk.length > 0) {
+    handle.offset = range.offset;
+    let remainingByteCount = range.length;
+    while (remainingByteCount > 0) {
+      const chunk = await handle.readBytes(Math.min(FILE_CHUNK_SIZE, remainingByteCount));
+      if (chunk.length === 0) return;
+      remainingByteCount -= chunk.length;
       yield chunk;
-      chunk = await handle.readBytes(FILE_CHUNK_SIZE);
     }
   } finally {
     handle.close();

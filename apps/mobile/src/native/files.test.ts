@@ -113,6 +113,14 @@ describe('fileStore', () => {
     expect(chunks[1]).toEqual(Uint8Array.of(2, 3));
   });
 
+  test('a read with a range returns only those bytes', async () => {
+    await fileStore.writeChunks(STORED_URI, [Uint8Array.of(1, 2, 3, 4)]);
+
+    const chunks = await Array.fromAsync(fileStore.readChunks(STORED_URI, { offset: 1, length: 2 }));
+
+    expect(chunks).toEqual([Uint8Array.of(2, 3)]);
+  });
+
   test('a read that stops early closes the file', async () => {
     await writeFile(STORED_URI, 2 * FILE_CHUNK_SIZE);
     const iterator = fileStore.readChunks(STORED_URI)[Symbol.asyncIterator]();

@@ -18,11 +18,19 @@ export interface FileStore {
   moveFile(sourceUri: string, destinationUri: string): Promise<void>;
   /** Removes a file, or a directory with its contents. Does nothing when `uri` does not exist. */
   removePath(uri: string): Promise<void>;
-  /** Reads one chunk of at most `FILE_CHUNK_SIZE` bytes per iteration. */
-  readChunks(uri: string): AsyncIterable<Uint8Array>;
+  /** Reads one chunk of at most `FILE_CHUNK_SIZE` bytes per iteration, from `range` or else the whole file. */
+  readChunks(uri: string, range?: ByteRange): AsyncIterable<Uint8Array>;
   /** Writes each chunk before it requests the next. */
   writeChunks(uri: string, chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>): Promise<void>;
 }
+
+/** May extend past the end of the file. */
+export interface ByteRange {
+  offset: number;
+  length: number;
+}
+
+export const WHOLE_FILE: ByteRange = { offset: 0, length: Infinity };
 
 export const FILE_CHUNK_SIZE = 256 * 1024;
 
