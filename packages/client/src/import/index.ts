@@ -1,1 +1,15 @@
-export {};
+export * from './import-error.ts';
+export * from './issues/import-issues.ts';
+export * from './issues/import-plan.ts';
+export type { ImportedIssue, SkippedRow } from './issues/imported-issue.ts';
+export * from './issues/issue-file.ts';
+export type { DateOrder } from './issues/parse-date.ts';
+export { ISSUE_COLUMNS, type IssueColumn } from './issues/presets.ts';
+export type { Table } from './issues/read-table.ts';
+export { getStatusMappings, type TableMapping } from './issues/table-mapping.ts';
+export { countUndoableIssues, undoLastImport } from './issues/undo-import.ts';
+export * from './manifests/dependency-changes.ts';
+export type { ManifestEntry } from './manifests/manifest-entry.ts';
+export * from './manifests/parse-manifest.ts';
+export { MAX_IMPORT_ROWS, readImportFile } from './read-text.ts';
+export { TaskCancelledError, type TaskOptions } from './task-progress.ts';

@@ -1,0 +1,90 @@
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
+
+export type DateOrder = 'day_first' | 'month_first';
+
+const ISO_PATTERN = /^\d{4}-?\d\d-?\d\d([T ]\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?)?$/;
+const TIME_PATTERN = /T?(\d{1,2}:\d\d)(:\d\d)?(?:\.\d+)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?\s*([+-]\d\d:?\d\d)?/i;
+const NUMERIC_DATE_PATTERN = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d\d)(?!\d)/;
+const IGNORED_TEXT_PATTERN = /\(.*\)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b|\b(at|of|de)\b/gi;
+const MAX_DATE_LENGTH = 100;
+
+// Jira writes month names in the language of the user who exports.
+const MONTH_NAME_LOCALES = ['en', 'en-GB', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'sv', 'pl', 'ru'];
+let monthNumbersByName: Map<string, number> | undefined;
+
+function listMonthNames(): [string, number][] {
+  return MONTH_NAME_LOCALES.flatMap((locale) =>
+    (['short', 'long'] as const).flatMap((month) => {
+      const formatter = new Intl.DateTimeFormat(locale, { month });
+      return Array.from({ length: 12 }, (_, index): [string, number] => [
+        formatter
+          .format(new Date(2000, index, 15))
+          .toLowerCase()
+          .replace('.', ''),
+        index + 1,
+      ]);
+    }),
+  );
+}
+
+/** Returns the date as `<year> <month> <day>`, or null when its parts cannot be told apart. */
+function orderDateParts(dateText: string, dateOrder: DateOrder): string | null {
+  const parts = dateText.toLowerCase().match(/[^\s,./\-年月日]+/g) ?? [];
+  const [first = '', second = '', third = ''] = parts;
+  if (parts.length !== 3) return null;
+
+  let [day, month, year] = [first, second, third];
+  if (/^\d{4}$/.test(first)) [year, month, day] = [first, second, third];
+  else if (/^\D/.test(first) || (/^\d/.test(second) && dateOrder === 'month_first')) [month, day] = [first, second];
+
+  if (!/^(\d\d){1,2}$/.test(year)) return null;
+  if (/^\d/.test(month)) return `${year} ${month} ${day}`;
+  monthNumbersByName ??= new Map(listMonthNames());
+  const monthNumber = monthNumbersByName.get(month);
+  return monthNumber ? `${year} ${monthNumber} ${day}` : null;
+}
+
+function parseWrittenDate(text: string, dateOrder: DateOrder, isUtc: boolean): Date | null {
+  const [timeText = '', hoursAndMinutes = '0:00', seconds = ':00', meridiem, zoneName, offset] =
+    TIME_PATTERN.exec(text) ?? [];
+  const date = orderDateParts(text.replace(timeText, ' ').replace(IGNORED_TEXT_PATTERN, ' '), dateOrder);
+  if (date === null) return null;
+
+  const segments = [
+    { value: date, format: /^\d{4}/.test(date) ? 'yyyy M d' : 'yy M d' },
+    meridiem
+      ? { value: `${hoursAndMinutes}${seconds} ${meridiem}m`, format: 'h:mm:ss a' }
+      : { value: `${hoursAndMinutes}${seconds}`, format: 'H:mm:ss' },
+  ];
+  if (offset || zoneName || isUtc) segments.push({ value: offset?.replace(':', '') ?? '+0000', format: 'xx' });
+  return parse(
+    segments.map(({ value }) => value).join(' '),
+    segments.map(({ format }) => format).join(' '),
+    new Date(),
+  );
+}
+
+function parseIsoDate(text: string, isUtc: boolean): Date | null {
+  const [match, time, , , zone] = ISO_PATTERN.exec(text) ?? [];
+  if (!match) return null;
+  if (zone || !isUtc) return parseISO(text);
+  return parseISO(time ? `${text}Z` : `${text}T00:00Z`);
+}
+
+/** Returns an ISO timestamp, or null when `text` is not a date. A date without a zone is local unless `isUtc`. */
+export function parseTimestamp(text: string, dateOrder: DateOrder = 'day_first', isUtc = false): string | null {
+  if (text.length > MAX_DATE_LENGTH) return null;
+  const date = parseIsoDate(text, isUtc) ?? parseWrittenDate(text, dateOrder, isUtc);
+  if (date === null || !isValid(date) || date.getUTCFullYear() < 1900 || date.getUTCFullYear() > 2999) return null;
+  return date.toISOString();
+}
+
+/** Returns the only order in which `text` can be read, 'either' when both give different dates, else null. */
+export function getDateOrderEvidence(text: string): DateOrder | 'either' | null {
+  const [first = 0, second = 0] = NUMERIC_DATE_PATTERN.exec(text)?.slice(1).map(Number) ?? [];
+  if (first === second || (first > 12 && second > 12)) return null;
+  if (first > 12) return 'day_first';
+  return second > 12 ? 'month_first' : 'either';
+}

@@ -1,0 +1,75 @@
+import { type AnyRecord, RELATIONS } from '@tracker/domain';
+import { snakeCase } from 'change-case';
+import sql, { raw } from 'sql-template-tag';
+
+import type { RecordReader } from '../../store/record-reader.ts';
+import type { RecordStore } from '../../store/record-store.ts';
+import type { RecordTransaction } from '../../store/record-transaction.ts';
+import { createProgressReporter, type TaskOptions } from '../task-progress.ts';
+import { clearImportLog, getIssueFingerprints, type ImportLogEntry, readImportLog } from './import-log.ts';
+import { UNDONE_IMPORT_KEY_PREFIX } from './import-plan.ts';
+
+interface UndoResult {
+  removedCount: number;
+  /** Issues that were edited since the import. */
+  editedCount: number;
+}
+
+async function removeUneditedIssues(
+  transaction: RecordTransaction,
+  { issueFingerprints }: ImportLogEntry,
+): Promise<UndoResult> {
+  const issueIds = Object.keys(issueFingerprints);
+  const currentFingerprints = await getIssueFingerprints(transaction, issueIds);
+  const issues = (await transaction.findRecordsByIds('issues', issueIds)).filter((issue) => !issue.deleted);
+  const uneditedIssues = issues.filter(({ id }) => currentFingerprints[id] === issueFingerprints[id]);
+
+  for (const issue of uneditedIssues) {
+    transaction.deleteRecord(
+      transaction.updateRecord(issue, { importKey: UNDONE_IMPORT_KEY_PREFIX + issue.importKey }),
+    );
+  }
+  return { removedCount: uneditedIssues.length, editedCount: issues.length - uneditedIssues.length };
+}
+
+async function isReferenced(reader: RecordReader, record: AnyRecord): Promise<boolean> {
+  for (const { type, field } of RELATIONS.filter((relation) => relation.targetType === record.type)) {
+    const references = await reader.findRecords(type, sql`WHERE ${raw(snakeCase(field))} = ${record.id} LIMIT 1`);
+    if (references.length > 0) return true;
+  }
+  return false;
+}
+
+/** Deletes what the last import on this device created, except what has been edited or put to use since. */
+export async function undoLastImport(store: RecordStore, options: TaskOptions = {}): Promise<UndoResult> {
+  const reportProgress = createProgressReporter(options);
+  const entries = await readImportLog(store);
+  const result: UndoResult = { removedCount: 0, editedCount: 0 };
+
+  for (const [index, entry] of entries.entries()) {
+    const { removedCount, editedCount } = await store.runTransaction((transaction) =>
+      removeUneditedIssues(transaction, entry),
+    );
+    result.removedCount += removedCount;
+    result.editedCount += editedCount;
+    await reportProgress(index / entries.length);
+  }
+
+  // Newest first, so that a project is examined after its versions.
+  for (const { type, id, updatedAt } of entries.flatMap((entry) => entry.createdRecords).reverse()) {
+    await store.runTransaction(async (transaction) => {
+      const record = await transaction.findRecord(type, id);
+      if (record?.updatedAt === updatedAt && !(await isReferenced(transaction, record)))
+        transaction.deleteRecord(record);
+    });
+    await reportProgress(1);
+  }
+  await clearImportLog(store);
+  return result;
+}
+
+/** The number of issues in the last import, or 0 when there is none to undo. */
+export async function countUndoableIssues(store: RecordStore): Promise<number> {
+  const entries = await readImportLog(store);
+  return entries.reduce((sum, entry) => sum + Object.keys(entry.issueFingerprints).length, 0);
+}
