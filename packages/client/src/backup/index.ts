@@ -1,1 +1,2 @@
-export {};
+export * from './create-backup.ts';
+export * from './restore-backup.ts';

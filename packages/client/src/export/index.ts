@@ -1,1 +1,2 @@
-export {};
+export { exportIssuesCsv } from './issues-csv.ts';
+export { exportJournalMarkdown } from './journal-markdown.ts';

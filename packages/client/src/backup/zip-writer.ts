@@ -1,0 +1,44 @@
+import { Zip, ZipPassThrough } from 'fflate';
+
+import { ImportError } from '../import/import-error.ts';
+
+// fflate does not write ZIP64, and would corrupt a larger archive without an error.
+const MAX_ARCHIVE_BYTES = 4_000_000_000;
+const MAX_ENTRY_COUNT = 65_000;
+
+export interface ZipInput {
+  name: string;
+  chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+}
+
+/** Yields the archive's bytes while it reads the entries, so that memory use is independent of their size. */
+export async function* generateZip(entries: AsyncIterable<ZipInput> | Iterable<ZipInput>): AsyncGenerator<Uint8Array> {
+  const outputChunks: Uint8Array[] = [];
+  let byteCount = 0;
+  let entryCount = 0;
+  const zip = new Zip((error, chunk) => {
+    if (error) throw error;
+    outputChunks.push(chunk);
+    byteCount += chunk.length;
+  });
+
+  for await (const { name, chunks } of entries) {
+    // Stored, because DEFLATE is slow without a JIT compiler and most of the bytes are compressed media already.
+    const file = new ZipPassThrough(name);
+    zip.add(file);
+    for await (const chunk of chunks) {
+      file.push(chunk);
+      yield* outputChunks.splice(0);
+    }
+    file.push(new Uint8Array(), true);
+
+    if (byteCount > MAX_ARCHIVE_BYTES || ++entryCount > MAX_ENTRY_COUNT) {
+      throw new ImportError(
+        { code: 'archive_too_large' },
+        `the archive exceeds ${MAX_ARCHIVE_BYTES} bytes or ${MAX_ENTRY_COUNT} entries`,
+      );
+    }
+  }
+  zip.end();
+  yield* outputChunks;
+}
