@@ -9,6 +9,7 @@ import { projectRoutes } from '../features/projects/routes.ts';
 import { reporterRoutes } from '../features/reporters/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
 import { syncRoutes } from '../features/sync/routes.ts';
+import { transferRoutes } from '../features/transfer/routes.ts';
 import { versionRoutes } from '../features/versions/routes.ts';
 import type { FeatureRoutes } from './route-types.ts';
 
@@ -24,5 +25,6 @@ export const FEATURE_ROUTES: FeatureRoutes[] = [
   journalRoutes,
   projectRoutes,
   settingsRoutes,
+  transferRoutes,
   versionRoutes,
 ];

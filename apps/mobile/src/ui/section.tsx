@@ -32,7 +32,7 @@ export function Section({
         <AppText role="heading" variant="bodyStrong">
           {title}
         </AppText>
-        {action}
+        <View style={styles.actions}>{action}</View>
       </View>
       {children}
     </View>
@@ -78,6 +78,7 @@ export function SectionPreview<Item>({
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center' },
   header: {
     minHeight: TOUCH_TARGET_SIZE,
     marginTop: -4,

@@ -1,11 +1,13 @@
 import { observeDependencies } from '@tracker/client';
 import type { Dependency } from '@tracker/domain';
 import Blocks from 'lucide-react-native/icons/blocks';
+import Import from 'lucide-react-native/icons/import';
 import type { ReactNode } from 'react';
 
 import { useLiveQuery, usePagedQuery } from '../../data/use-live-query.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
 import { getFirstLine } from '../../ui/format.ts';
+import { IconButton } from '../../ui/icon-button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { AddButton, PREVIEW_LIMIT, Section, SectionPreview } from '../../ui/section.tsx';
 import { SectionScreen } from '../../ui/section-screen.tsx';
@@ -33,7 +35,16 @@ export function DependenciesSection({ projectId }: { projectId: string }): React
   return (
     <Section
       title="Dependencies"
-      action={<AddButton label="Add dependency" onPress={() => navigation.navigate('DependencyEdit', { projectId })} />}
+      action={
+        <>
+          <IconButton
+            icon={Import}
+            label="Import dependencies"
+            onPress={() => navigation.navigate('DependencyImport', { projectId })}
+          />
+          <AddButton label="Add dependency" onPress={() => navigation.navigate('DependencyEdit', { projectId })} />
+        </>
+      }
     >
       <SectionPreview
         items={dependencies}

@@ -15,6 +15,7 @@ import { Section } from '../../ui/section.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { AccountSection } from '../account/account-section.tsx';
 import { SyncSection } from '../sync/sync-section.tsx';
+import { DataSection } from './data-section.tsx';
 import { FeaturesSection } from './features-section.tsx';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
@@ -39,6 +40,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         </RowGroup>
       </Section>
       <FeaturesSection />
+      <DataSection />
       <AccountSection />
     </Screen>
   );
