@@ -9,6 +9,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { convertBlankToNull, useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 
 const dependencyFormSchema = dependencyFieldsSchema.extend({
   versionSpec: dependencyFieldsSchema.shape.versionSpec.transform(convertBlankToNull),
@@ -32,6 +33,7 @@ function DependencyForm({ projectId, dependency }: { projectId: string; dependen
       }
       deleteAction={dependency && getDeletion(dependency.id, dependency.name)}
     >
+      {dependency && <TextConflictNotice recordId={dependency.id} isInEditor />}
       <TextField
         control={form.control}
         name="name"

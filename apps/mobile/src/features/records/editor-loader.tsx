@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useInitialRecord } from '../../data/use-record.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
+import { useEditBase } from '../sync/use-edit-base.ts';
 import { MissingRecord } from './missing-record.tsx';
 
 interface EditorLoaderProps<Type extends RecordType> {
@@ -15,6 +16,7 @@ interface EditorLoaderProps<Type extends RecordType> {
 /** Loads the record that an editor starts from. */
 export function EditorLoader<Type extends RecordType>({ type, id, renderForm }: EditorLoaderProps<Type>): ReactNode {
   const record = useInitialRecord(type, id ?? null);
+  useEditBase(record);
   if (id === undefined) return renderForm(null);
   if (record === undefined) return <LoadingState />;
   return record ? renderForm(record) : <MissingRecord type={type} />;
