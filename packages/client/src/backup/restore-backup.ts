@@ -1,7 +1,14 @@
-import { type AnyRecord, editRecord, type FieldValues, getFieldValue, mergeRecords, RELATIONS } from '@tracker/domain';
+import {
+  type AnyRecord,
+  deriveId,
+  editRecord,
+  type FieldValues,
+  getFieldValue,
+  mergeRecords,
+  RELATIONS,
+} from '@tracker/domain';
 import isEqual from 'fast-deep-equal';
 import sql from 'sql-template-tag';
-import { v5 as createUuidV5 } from 'uuid';
 
 import {
   type FileStore,
@@ -16,8 +23,6 @@ import { reportEachChunk } from './chunk-streams.ts';
 import { type BackupContents, readArchivedFile, readArchivedRecords, verifyBackup } from './read-backup.ts';
 import type { ZipArchive } from './zip-reader.ts';
 
-const DERIVED_ID_NAMESPACE = '6f1d2c0a-8b57-4c1e-9d43-2a7e5b90c6f8';
-
 type IdMapper = (archivedId: string) => string;
 
 /** A purge is terminal, so a purged record returns under an id derived from its own, the same on every device. */
@@ -28,7 +33,7 @@ async function createIdMapper(store: RecordStore): Promise<IdMapper> {
   const purgedIds = new Set(rows.map((row) => row.id));
   return (archivedId) => {
     let id = archivedId;
-    while (purgedIds.has(id)) id = createUuidV5(id, DERIVED_ID_NAMESPACE);
+    while (purgedIds.has(id)) id = deriveId('restored', id);
     return id;
   };
 }

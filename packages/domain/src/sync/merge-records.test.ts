@@ -40,3 +40,10 @@ test('mergeRecords merges each feature toggle separately', () => {
 
   assert.deepEqual(merged.features, { journal: false, versions: false });
 });
+
+test('mergeRecords takes a corrected createdAt', () => {
+  const issue = buildRecord('issues');
+  const createdAt = '2026-02-01T00:00:00.000Z';
+
+  assert.equal(mergeRecords(issue, editRecord(issue, { createdAt }, LATER)).createdAt, createdAt);
+});

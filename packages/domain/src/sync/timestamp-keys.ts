@@ -14,11 +14,11 @@ const PRIMARY_FIELD_BY_DEPENDENT_FIELD = new Map([
 /** Each entry of these fields has its own timestamp, under `<field>.<entry>`. */
 const MAP_FIELDS = new Set(['features', 'stageNames']);
 
+/** `createdAt` is editable, because a repeated import can correct it. */
 const UNEDITABLE_FIELDS = new Set([
   'type',
   'id',
   'ownerId',
-  'createdAt',
   'updatedAt',
   'fieldTimestamps',
   'versionVector',

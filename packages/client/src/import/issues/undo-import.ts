@@ -1,8 +1,7 @@
-import { type AnyRecord, RELATIONS } from '@tracker/domain';
+import { RECORD_TYPES, type RecordType, RELATIONS } from '@tracker/domain';
 import { snakeCase } from 'change-case';
 import sql, { raw } from 'sql-template-tag';
 
-import type { RecordReader } from '../../store/record-reader.ts';
 import type { RecordStore } from '../../store/record-store.ts';
 import type { RecordTransaction } from '../../store/record-transaction.ts';
 import { createProgressReporter, type TaskOptions } from '../task-progress.ts';
@@ -32,12 +31,22 @@ async function removeUneditedIssues(
   return { removedCount: uneditedIssues.length, editedCount: issues.length - uneditedIssues.length };
 }
 
-async function isReferenced(reader: RecordReader, record: AnyRecord): Promise<boolean> {
-  for (const { type, field } of RELATIONS.filter((relation) => relation.targetType === record.type)) {
-    const references = await reader.findRecords(type, sql`WHERE ${raw(snakeCase(field))} = ${record.id} LIMIT 1`);
-    if (references.length > 0) return true;
+/** Deletes those of `createdRecords`, all of `targetType`, that are unedited and that no record references. */
+async function removeUnusedRecords(
+  transaction: RecordTransaction,
+  targetType: RecordType,
+  createdRecords: ImportLogEntry['createdRecords'],
+): Promise<void> {
+  const importTimes = new Map(createdRecords.map(({ id, updatedAt }) => [id, updatedAt]));
+  for (const { type, field } of RELATIONS.filter((relation) => relation.targetType === targetType)) {
+    const references = await transaction.executeSql<{ id: string }>(
+      sql`SELECT DISTINCT ${raw(snakeCase(field))} AS id FROM ${raw(type)}`,
+    );
+    for (const { id } of references) importTimes.delete(id);
   }
-  return false;
+  for (const record of await transaction.findRecordsByIds(targetType, [...importTimes.keys()])) {
+    if (!record.deleted && record.updatedAt === importTimes.get(record.id)) transaction.deleteRecord(record);
+  }
 }
 
 /** Deletes what the last import on this device created, except what has been edited or put to use since. */
@@ -55,14 +64,11 @@ export async function undoLastImport(store: RecordStore, options: TaskOptions = 
     await reportProgress(index / entries.length);
   }
 
-  // Newest first, so that a project is examined after its versions.
-  for (const { type, id, updatedAt } of entries.flatMap((entry) => entry.createdRecords).reverse()) {
-    await store.runTransaction(async (transaction) => {
-      const record = await transaction.findRecord(type, id);
-      if (record?.updatedAt === updatedAt && !(await isReferenced(transaction, record)))
-        transaction.deleteRecord(record);
-    });
-    await reportProgress(1);
+  // Children first, so that a project is examined after its versions.
+  for (const type of [...RECORD_TYPES].reverse()) {
+    const createdRecords = entries.flatMap((entry) => entry.createdRecords).filter((record) => record.type === type);
+    if (createdRecords.length > 0)
+      await store.runTransaction((transaction) => removeUnusedRecords(transaction, type, createdRecords));
   }
   await clearImportLog(store);
   return result;
