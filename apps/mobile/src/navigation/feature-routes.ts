@@ -7,6 +7,7 @@ import { issueRoutes } from '../features/issues/routes.ts';
 import { journalRoutes } from '../features/journal/routes.ts';
 import { projectRoutes } from '../features/projects/routes.ts';
 import { reporterRoutes } from '../features/reporters/routes.ts';
+import { searchRoutes } from '../features/search/routes.ts';
 import { settingsRoutes } from '../features/settings/routes.ts';
 import { syncRoutes } from '../features/sync/routes.ts';
 import { transferRoutes } from '../features/transfer/routes.ts';
@@ -24,6 +25,7 @@ export const FEATURE_ROUTES: FeatureRoutes[] = [
   issueRoutes,
   journalRoutes,
   projectRoutes,
+  searchRoutes,
   settingsRoutes,
   transferRoutes,
   versionRoutes,

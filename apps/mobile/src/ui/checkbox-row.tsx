@@ -6,6 +6,10 @@ import { Icon } from './icon.tsx';
 import { ListRow } from './list-row.tsx';
 import { Touchable } from './touchable.tsx';
 
+export function CheckboxIcon({ isChecked }: { isChecked: boolean }): ReactNode {
+  return isChecked ? <Icon source={SquareCheck} color="accent" size={24} /> : <Icon source={Square} size={24} />;
+}
+
 interface CheckboxRowProps {
   title: string;
   subtitle?: string;
@@ -14,11 +18,6 @@ interface CheckboxRowProps {
 }
 
 export function CheckboxRow({ title, subtitle, isChecked, onPress }: CheckboxRowProps): ReactNode {
-  const checkbox = isChecked ? (
-    <Icon source={SquareCheck} color="accent" size={24} />
-  ) : (
-    <Icon source={Square} size={24} />
-  );
   return (
     <Touchable
       role="checkbox"
@@ -26,7 +25,7 @@ export function CheckboxRow({ title, subtitle, isChecked, onPress }: CheckboxRow
       label={subtitle ? `${title}, ${subtitle}` : title}
       onPress={onPress}
     >
-      <ListRow title={title} subtitle={subtitle} trailing={checkbox} />
+      <ListRow title={title} subtitle={subtitle} trailing={<CheckboxIcon isChecked={isChecked} />} />
     </Touchable>
   );
 }

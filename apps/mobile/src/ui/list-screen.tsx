@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useContentPadding } from './screen.tsx';
 import { LoadingState } from './status-views.tsx';
@@ -18,6 +19,8 @@ interface ListScreenProps<Item> {
   getGroupKey?(item: Item): string;
   header?: ReactElement;
   footer?: ReactElement;
+  /** Keeps a text input in `header` or `footer` above the keyboard. */
+  hasInputRow?: boolean;
   emptyState: ReactElement;
   onEndReached?(): void;
   onRefresh?(): Promise<void>;
@@ -31,6 +34,7 @@ export function ListScreen<Item>({
   getGroupKey,
   header,
   footer,
+  hasInputRow,
   emptyState,
   onEndReached,
   onRefresh,
@@ -65,6 +69,7 @@ export function ListScreen<Item>({
       onRefresh={onRefresh && refreshList}
       // With FlashList's default, a row that is added at the top stays scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={hasInputRow ? KeyboardAwareScrollView : undefined}
       contentInsetAdjustmentBehavior="automatic"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

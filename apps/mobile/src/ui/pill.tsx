@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text.tsx';
 import { Icon, type IconSource } from './icon.tsx';
 import { type Option, OptionSheet } from './option-sheet.tsx';
-import { TOUCH_TARGET_SIZE, useColors } from './theme.ts';
+import { SCREEN_MARGIN, TOUCH_TARGET_SIZE, useColors } from './theme.ts';
 import { Touchable, type TouchableProps } from './touchable.tsx';
 
 interface PillProps extends TouchableProps {
@@ -27,6 +27,21 @@ export function Pill({ text, isActive, trailingIcon, ...touchableProps }: PillPr
         {trailingIcon && <Icon source={trailingIcon} color={foreground} size={14} />}
       </View>
     </Touchable>
+  );
+}
+
+/** A row of pills that scrolls to the screen's edges. */
+export function PillBar({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -65,6 +80,8 @@ export function FilterPill<Value>({ title, anyLabel, options, value, onChange }:
 }
 
 const styles = StyleSheet.create({
+  bar: { marginHorizontal: -SCREEN_MARGIN, marginVertical: 4 },
+  barContent: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
   target: { minHeight: TOUCH_TARGET_SIZE, maxWidth: 240, justifyContent: 'center', borderRadius: 20 },
   pill: {
     minHeight: 36,

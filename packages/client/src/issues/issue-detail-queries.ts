@@ -38,3 +38,10 @@ export function observeIssueDetail(store: RecordStore, issueId: string): Observa
     },
   );
 }
+
+export async function findIssueId(reader: RecordReader, projectId: string, number: number): Promise<string | null> {
+  const [issue] = await reader.executeSql<{ id: string }>(
+    sql`SELECT id FROM issues WHERE project_id = ${projectId} AND number = ${number}`,
+  );
+  return issue?.id ?? null;
+}

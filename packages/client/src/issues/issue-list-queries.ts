@@ -1,7 +1,8 @@
-import { type Issue, PRIORITIES, type Stage, STAGES } from '@tracker/domain';
+import { type Issue, parseIssueNumber, PRIORITIES, type Stage, STAGES } from '@tracker/domain';
 import { type Observable, takeWhile } from 'rxjs';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
+import { buildRankExpression } from '../search/rank-expression.ts';
 import { buildSearchCondition } from '../search/search-entries.ts';
 import type { RecordStore } from '../store/record-store.ts';
 
@@ -22,10 +23,6 @@ export interface IssueListItem extends Pick<
   /** Null while the referenced record has not arrived. */
   projectName: string | null;
   kindName: string | null;
-}
-
-function buildRankExpression(column: string, orderedValues: readonly string[]): string {
-  return `CASE ${column} ${orderedValues.map((value, index) => `WHEN '${value}' THEN ${index}`).join(' ')} END`;
 }
 
 const PRIORITY_RANK = buildRankExpression('priority', PRIORITIES);
@@ -58,7 +55,9 @@ export function observeIssueList(
   sort: IssueSort,
   limit: number,
 ): Observable<IssueListItem[]> {
-  const orderBy = raw(ORDER_BY_SORT[sort]);
+  const searchedNumber = parseIssueNumber(filter.searchText ?? '');
+  const sortOrder = raw(ORDER_BY_SORT[sort]);
+  const orderBy = searchedNumber === null ? sortOrder : sql`number = ${searchedNumber} DESC, ${sortOrder}`;
   // The inner query selects the page from an index, so that JSON is read for the page's rows only.
   const query = sql`
     WITH page AS (SELECT row_id FROM issues WHERE ${buildFilterCondition(filter)} ORDER BY ${orderBy} LIMIT ${limit})
@@ -66,7 +65,9 @@ export function observeIssueList(
       (SELECT name FROM projects WHERE id = issues.project_id) AS projectName,
       (SELECT name FROM issue_kinds WHERE id = issues.kind_id) AS kindName
     FROM page CROSS JOIN issues USING (row_id) ORDER BY ${orderBy}`;
-  return store.observeQuery(['issues', 'projects', 'issue_kinds'], () => store.executeSql<IssueListItem>(query));
+  return store.observeQuery(['issues', 'issue_notes', 'projects', 'issue_kinds'], () =>
+    store.executeSql<IssueListItem>(query),
+  );
 }
 
 export function observeIssueCount(store: RecordStore, filter: IssueFilter): Observable<number> {

@@ -1,25 +1,56 @@
-import { type AnyRecord, getSearchTerms, normalizeSearchText, type RecordType } from '@tracker/domain';
+import {
+  type AnyRecord,
+  getSearchableText,
+  getSearchTerms,
+  normalizeSearchText,
+  type SearchableText,
+  type SearchableType,
+} from '@tracker/domain';
 import sql, { join, type Sql } from 'sql-template-tag';
 
-import type { SqlExecutor } from '../sqlite/sqlite-connection.ts';
+import { createSqlList, type SqlExecutor } from '../sqlite/sqlite-connection.ts';
+import { RecordReader } from '../store/record-reader.ts';
 
-function getSearchableText(record: AnyRecord): string | null {
-  switch (record.type) {
-    case 'issues':
-      return `#${record.number}\n${record.title}\n${record.description}`;
-    case 'journal_entries':
-      return `${record.title}\n${record.body}`;
-    default:
-      return null;
-  }
+// SQLite limits the depth of an expression, so further terms go through a slower subquery.
+const MAX_INLINE_TERM_COUNT = 20;
+
+export interface SearchableRecord extends SearchableText {
+  record: AnyRecord;
 }
 
-/** Stores the normalized text of records that were just written. SQLite cannot normalize Unicode itself. */
-export async function writeSearchEntries(transaction: SqlExecutor, records: AnyRecord[]): Promise<void> {
-  const entries = records.flatMap((record) => {
-    const text = getSearchableText(record);
-    return text === null ? [] : [[record.id, normalizeSearchText(text)]];
+/** Pairs each record of a searchable type with its text, which for an issue includes its notes. */
+export async function loadSearchableTexts(executor: SqlExecutor, records: AnyRecord[]): Promise<SearchableRecord[]> {
+  const issues = records.filter((record) => record.type === 'issues');
+  const noteBodiesByIssueId = new Map(issues.map(({ id }): [string, string[]] => [id, []]));
+  if (issues.length > 0) {
+    const notes = await executor.executeSql<{ issueId: string; body: string }>(sql`
+      SELECT issue_id AS issueId, body FROM ${createSqlList(issues.map(({ id }) => id))} AS issue
+      CROSS JOIN issue_notes ON issue_id = issue.value`);
+    for (const { issueId, body } of notes) noteBodiesByIssueId.get(issueId)?.push(body);
+  }
+  return records.flatMap((record) => {
+    const text = getSearchableText(record, noteBodiesByIssueId.get(record.id));
+    return text ? [{ record, ...text }] : [];
   });
+}
+
+/** Returns the issues that own one of the notes in `records` and are not in `records` themselves. */
+async function findIssuesOfNotes(executor: SqlExecutor, records: AnyRecord[]): Promise<AnyRecord[]> {
+  const issueIds = new Set(records.flatMap((record) => (record.type === 'issue_notes' ? record.issueId : [])));
+  for (const { id } of records) issueIds.delete(id);
+  return issueIds.size === 0 ? [] : new RecordReader(executor).findRecordsByIds('issues', [...issueIds]);
+}
+
+/**
+ * Stores the normalized text of records that were just written, with the title on the first line. SQLite cannot
+ * normalize Unicode itself. The text of a deleted record is empty.
+ */
+export async function writeSearchEntries(transaction: SqlExecutor, records: AnyRecord[]): Promise<void> {
+  const affectedRecords = [...records, ...(await findIssuesOfNotes(transaction, records))];
+  const entries = (await loadSearchableTexts(transaction, affectedRecords)).map(({ record, title, body }) => [
+    record.id,
+    record.deleted ? '' : normalizeSearchText(`${title}\n${body}`),
+  ]);
   if (entries.length === 0) return;
 
   await transaction.executeSql(sql`
@@ -28,9 +59,18 @@ export async function writeSearchEntries(transaction: SqlExecutor, records: AnyR
     FROM json_each(${JSON.stringify(Object.fromEntries(entries))}) AS entry JOIN records ON records.id = entry.key`);
 }
 
+/** Returns a condition on `search_entries` that holds when `text` contains all of `terms`, which must not be empty. */
+export function buildTermsCondition(terms: string[]): Sql {
+  const conditions = terms.slice(0, MAX_INLINE_TERM_COUNT).map((term) => sql`instr(text, ${term})`);
+  const otherTerms = terms.slice(MAX_INLINE_TERM_COUNT);
+  if (otherTerms.length > 0)
+    conditions.push(sql`NOT EXISTS (SELECT 1 FROM ${createSqlList(otherTerms)} WHERE NOT instr(text, value))`);
+  return join(conditions, ' AND ');
+}
+
 /** Returns a condition on `row_id` that holds for the records of `type` that contain every word of `query`. */
-export function buildSearchCondition(type: RecordType, query: string): Sql {
-  const termConditions = getSearchTerms(query).map((term) => sql`instr(text, ${term})`);
-  if (termConditions.length === 0) return sql`true`;
-  return sql`row_id IN (SELECT row_id FROM search_entries WHERE type = ${type} AND ${join(termConditions, ' AND ')})`;
+export function buildSearchCondition(type: SearchableType, query: string): Sql {
+  const terms = getSearchTerms(query);
+  if (terms.length === 0) return sql`true`;
+  return sql`row_id IN (SELECT row_id FROM search_entries WHERE type = ${type} AND ${buildTermsCondition(terms)})`;
 }

@@ -1,3 +1,5 @@
+import { replaceInvalidCharacters } from '../records/field-schemas.ts';
+
 // Marks on other scripts distinguish letters (й and и, バ and ハ), so only those after a Latin letter are removed.
 const LATIN_ACCENT_PATTERN = /([a-z])[\u0300-\u036f]+/g;
 
@@ -17,5 +19,11 @@ export function normalizeSearchText(text: string): string {
 
 /** Returns the normalized words of a query. A text matches when it contains every one. */
 export function getSearchTerms(query: string): string[] {
-  return normalizeSearchText(query).match(/\S+/g) ?? [];
+  return [...new Set(normalizeSearchText(replaceInvalidCharacters(query)).match(/\S+/g))];
+}
+
+/** Returns 14 for the query `#14` or `14`, and null for a query that is not just a number. */
+export function parseIssueNumber(query: string): number | null {
+  const digits = /^#?(\d{1,15})$/.exec(normalizeSearchText(query).trim())?.[1];
+  return digits ? Number(digits) : null;
 }

@@ -1,13 +1,11 @@
 import { type IssueFilter, observeIssueKinds, observeVersionChoices } from '@tracker/client';
 import { type Stage, STAGES } from '@tracker/domain';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { useFeature } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import type { Option } from '../../ui/option-sheet.tsx';
-import { FilterPill } from '../../ui/pill.tsx';
-import { SCREEN_MARGIN } from '../../ui/theme.ts';
+import { FilterPill, PillBar } from '../../ui/pill.tsx';
 import { useProjectOptions } from '../projects/use-project-options.ts';
 import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
 import { getKindIcon } from './issue-styles.ts';
@@ -45,13 +43,7 @@ export function IssueFilterBar({
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.bar}
-      contentContainerStyle={styles.pills}
-    >
+    <PillBar>
       <FilterPill
         title="Status"
         anyLabel="Open and closed"
@@ -89,11 +81,6 @@ export function IssueFilterBar({
           onChange={(versionId) => onChange({ versionId })}
         />
       )}
-    </ScrollView>
+    </PillBar>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { marginHorizontal: -SCREEN_MARGIN, marginVertical: 4 },
-  pills: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
-});

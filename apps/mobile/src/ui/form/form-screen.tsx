@@ -1,7 +1,5 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type RuleViolation, RuleViolationError } from '@tracker/domain';
-import isEqual from 'fast-deep-equal';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 
 import { Button } from '../button.tsx';
@@ -10,6 +8,9 @@ import { Screen } from '../screen.tsx';
 import { ScreenHeader } from '../screen-header.tsx';
 import { useServices } from '../services-context.ts';
 import { useWriteErrorAlert } from '../use-write-runner.ts';
+import { DraftNotice, type FormDraft } from './form-draft.tsx';
+import { useDiscardGuard } from './use-discard-guard.ts';
+import { pickChangedValues } from './use-editor-form.ts';
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
@@ -22,34 +23,11 @@ interface FormScreenProps<Values extends FieldValues> {
   deleteAction?: { label: string; onDelete(): Promise<boolean> } | null;
   /** Replaces the fields and Save while `onSave` waits for the user's answer. The form keeps its values. */
   confirmation?: ReactNode;
+  /** From `useDraft`. Leaving the form then offers to keep the changes. */
+  draft?: FormDraft;
+  /** The initial values exist nowhere else, as with a share from another app. Leaving asks, and can only discard. */
+  isPrefilled?: boolean;
   children: ReactNode;
-}
-
-function pickChangedValues<Values extends FieldValues>(
-  values: Values,
-  initialValues: FieldValues = {},
-): Partial<Values> {
-  const changedEntries = Object.entries(values).filter(([field, value]) => !isEqual(value, initialValues[field]));
-  return Object.fromEntries(changedEntries) as Partial<Values>;
-}
-
-/** Asks before Cancel, Android Back or the iOS dismiss gesture discards edits. Returns a function that closes without asking. */
-function useDiscardGuard(isDirty: boolean): () => void {
-  const navigation = useNavigation();
-  const { showAlert } = useServices();
-  const [isFinished, setIsFinished] = useState(false);
-
-  usePreventRemove(isDirty && !isFinished, async ({ data }) => {
-    const actions = [{ label: 'Discard', value: true, isDestructive: true }];
-    if (await showAlert({ title: 'Discard your changes?', actions, cancelLabel: 'Keep editing' }))
-      navigation.dispatch(data.action);
-  });
-  // An effect, so that the guard is off before the screen is removed.
-  useEffect(() => {
-    if (isFinished) navigation.goBack();
-  }, [isFinished, navigation]);
-
-  return () => setIsFinished(true);
 }
 
 /** A modal editor with Cancel and Save. */
@@ -60,11 +38,17 @@ export function FormScreen<Values extends FieldValues>({
   violationFields,
   deleteAction,
   confirmation,
+  draft,
+  isPrefilled = false,
   children,
 }: FormScreenProps<Values>): ReactNode {
   const { playHaptic } = useServices();
   const showWriteError = useWriteErrorAlert();
-  const closeScreen = useDiscardGuard(form.formState.isDirty);
+  const closeScreen = useDiscardGuard({
+    hasChanges: form.formState.isDirty || isPrefilled,
+    onKeep: isPrefilled ? undefined : draft?.keepDraft,
+    onDiscard: () => draft?.removeDraft('discarded'),
+  });
   // A ref, because a second tap can arrive before the next render.
   const isSavingRef = useRef(false);
 
@@ -80,7 +64,10 @@ export function FormScreen<Values extends FieldValues>({
     isSavingRef.current = true;
     try {
       const result = await onSave(values, pickChangedValues(values, form.formState.defaultValues));
-      if (result !== false) return closeScreen();
+      if (result !== false) {
+        await draft?.removeDraft('saved');
+        return closeScreen();
+      }
     } catch (error) {
       showSaveError(error);
     }
@@ -92,7 +79,9 @@ export function FormScreen<Values extends FieldValues>({
   }
 
   async function deleteRecord(): Promise<void> {
-    if (await deleteAction?.onDelete()) closeScreen();
+    if (!(await deleteAction?.onDelete())) return;
+    await draft?.removeDraft('discarded');
+    closeScreen();
   }
 
   if (confirmation) return confirmation;
@@ -101,6 +90,7 @@ export function FormScreen<Values extends FieldValues>({
       <ScreenHeader title={title}>
         <Button label="Save" variant="plain" onPress={submitForm} />
       </ScreenHeader>
+      {draft?.isRestored && <DraftNotice onDiscard={draft.resetForm} />}
       {children}
       {deleteAction && <Button label={deleteAction.label} variant="destructive" onPress={deleteRecord} />}
     </Screen>

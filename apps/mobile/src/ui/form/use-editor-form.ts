@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
 import { type DefaultValues, type FieldValues, type Resolver, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
@@ -25,4 +26,12 @@ export function useEditorForm<Values extends FieldValues>(
   // Every field has an initial value, so the form's input type is the schema's output type.
   const resolver = zodResolver(schema, { error: getValidationMessage }) as Resolver<Values>;
   return useForm<Values>({ resolver, defaultValues: initialValues });
+}
+
+export function pickChangedValues<Values extends FieldValues>(
+  values: Values,
+  initialValues: FieldValues = {},
+): Partial<Values> {
+  const changedEntries = Object.entries(values).filter(([field, value]) => !isEqual(value, initialValues[field]));
+  return Object.fromEntries(changedEntries) as Partial<Values>;
 }

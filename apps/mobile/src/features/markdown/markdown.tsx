@@ -1,0 +1,81 @@
+import { findIssueId } from '@tracker/client';
+import { getCompleteCode, getLeadingPages, type MarkdownSpan, parseMarkdown, toggleCheckbox } from '@tracker/domain';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { useStore } from '../../data/session-context.ts';
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { Button } from '../../ui/button.tsx';
+import { useServices } from '../../ui/services-context.ts';
+import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { type MarkdownActions, MarkdownActionsContext } from './markdown-actions.ts';
+import { MarkdownBlocks } from './markdown-blocks.tsx';
+
+const PAGES_PER_EXPANSION = 3;
+
+interface MarkdownProps {
+  source: string;
+  /** The project in which `#14` is looked up. */
+  projectId: string;
+  /** Saves `source` with one checkbox toggled. A rejection is shown to the user. Without it checklists are read-only. */
+  onChange?(source: string): Promise<unknown>;
+}
+
+/**
+ * Renders Markdown on a surface. A long text shows its beginning and "Show more".
+ *
+ * @example
+ * <Card>
+ *   <Markdown
+ *     source={version.notes}
+ *     projectId={version.projectId}
+ *     onChange={(notes) => updateVersion(store, version.id, { notes })}
+ *   />
+ * </Card>
+ */
+export function Markdown({ source, projectId, onChange }: MarkdownProps): ReactNode {
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const { clipboard, openUrl, playHaptic } = useServices();
+  const runWrite = useWriteRunner();
+  const [pageCount, setPageCount] = useState(1);
+  const visibleSource = useMemo(() => getLeadingPages(source, pageCount), [source, pageCount]);
+  const blocks = useMemo(() => parseMarkdown(visibleSource), [visibleSource]);
+
+  async function openLink({ url, issueNumber }: MarkdownSpan): Promise<void> {
+    if (url && !(await openUrl(url))) toast('No app can open this link');
+    if (!issueNumber) return;
+
+    const issueId = await findIssueId(store, projectId, issueNumber);
+    if (issueId) navigation.push('IssueDetail', { issueId });
+    else toast(`This project has no issue #${issueNumber}`);
+  }
+
+  async function copyCode(visibleCode: string): Promise<void> {
+    await clipboard.setText(getCompleteCode(source, blocks, visibleCode));
+    toast('Code copied');
+  }
+
+  const actions: MarkdownActions = {
+    onOpenLink: (span) => void openLink(span),
+    onCopyCode: (visibleCode) => void copyCode(visibleCode),
+    onToggleCheckbox:
+      onChange &&
+      ((checkbox) => {
+        playHaptic('selection');
+        void runWrite(() => onChange(toggleCheckbox(source, checkbox)));
+      }),
+  };
+
+  return (
+    <View>
+      <MarkdownActionsContext value={actions}>
+        <MarkdownBlocks blocks={blocks} />
+      </MarkdownActionsContext>
+      {visibleSource.length < source.trimEnd().length && (
+        <Button label="Show more" variant="plain" onPress={() => setPageCount(pageCount + PAGES_PER_EXPANSION)} />
+      )}
+    </View>
+  );
+}

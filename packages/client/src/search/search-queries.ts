@@ -1,0 +1,69 @@
+import {
+  type AnyRecord,
+  getEnabledSearchTypes,
+  getSearchTerms,
+  parseIssueNumber,
+  SEARCHABLE_TYPES,
+  type SearchableType,
+} from '@tracker/domain';
+import type { Observable } from 'rxjs';
+import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
+
+import { getSettings } from '../settings/settings-queries.ts';
+import type { RecordStore } from '../store/record-store.ts';
+import { buildRankExpression } from './rank-expression.ts';
+import { buildTermsCondition, loadSearchableTexts, type SearchableRecord } from './search-entries.ts';
+
+const MAX_RANKED_TERM_COUNT = 5;
+
+export interface SearchResult extends SearchableRecord {
+  projectName: string | null;
+}
+
+/** 0 for the issue whose number is `query`, 1 for a match in the title, and 2 for any other match. */
+function buildRelevanceRank(query: string, terms: string[]): Sql {
+  const issueNumber = parseIssueNumber(query);
+  const numberCase =
+    issueNumber === null ? empty : sql`WHEN type = 'issues' AND text GLOB ${`#${issueNumber} *`} THEN 0`;
+  const titleConditions = terms
+    .slice(0, MAX_RANKED_TERM_COUNT)
+    .map((term) => sql`instr(text, ${term}) < instr(text, char(10))`);
+  return sql`CASE ${numberCase} WHEN ${join(titleConditions, ' AND ')} THEN 1 ELSE 2 END`;
+}
+
+async function findMatchingRecords(
+  store: RecordStore,
+  query: string,
+  onlyType: SearchableType | null,
+  limit: number,
+): Promise<AnyRecord[]> {
+  const terms = getSearchTerms(query);
+  const types = getEnabledSearchTypes(await getSettings(store)).filter((type) => !onlyType || type === onlyType);
+  if (terms.length === 0 || types.length === 0) return [];
+
+  return store.selectRecords(sql`
+    WITH page AS (
+      SELECT row_id, ${buildRelevanceRank(query, terms)} AS relevance_rank,
+        ${raw(buildRankExpression('type', SEARCHABLE_TYPES))} AS type_rank
+      FROM search_entries WHERE type IN (${join(types)}) AND ${buildTermsCondition(terms)}
+      ORDER BY relevance_rank, type_rank, row_id DESC LIMIT ${limit}
+    )
+    SELECT document FROM page CROSS JOIN records USING (row_id) ORDER BY relevance_rank, type_rank, row_id DESC`);
+}
+
+/** The records that contain every word of `query`, best first. A null `onlyType` searches every enabled feature. */
+export function observeSearchResults(
+  store: RecordStore,
+  query: string,
+  onlyType: SearchableType | null,
+  limit: number,
+): Observable<SearchResult[]> {
+  return store.observeQuery([...SEARCHABLE_TYPES, 'issue_notes', 'settings'], async () => {
+    const results = await loadSearchableTexts(store, await findMatchingRecords(store, query, onlyType, limit));
+    const projects = await store.executeSql<{ id: string; name: string }>(sql`SELECT id, name FROM projects`);
+    return results.map((result) => {
+      const projectId = 'projectId' in result.record ? result.record.projectId : null;
+      return { ...result, projectName: projects.find(({ id }) => id === projectId)?.name ?? null };
+    });
+  });
+}
