@@ -1,6 +1,7 @@
 export type { ConstraintSource, IssueNumber, LabelConstraint, RecordLabel } from './constraints/constraint-source.ts';
 export * from './constraints/resolve-constraint-violations.ts';
 export * from './derive-cascades.ts';
+export * from './derived-ids.ts';
 export * from './edit-record.ts';
 export * from './merge-records.ts';
 export * from './text-conflicts.ts';
