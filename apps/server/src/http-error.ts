@@ -12,6 +12,10 @@ export class HttpError extends Error {
   }
 }
 
+export function createAccountGoneError(): HttpError {
+  return new HttpError(410, 'the account does not exist on this server');
+}
+
 /** Omits the message, because PostgreSQL and SMTP errors quote record text and addresses in it. */
 export function redactError(error: unknown): Record<string, unknown> {
   const { name, code, message, stack = '' } = error as NodeJS.ErrnoException;

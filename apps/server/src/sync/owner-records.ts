@@ -2,6 +2,7 @@ import { type AnyRecord, RECORD_TYPES, type RecordSource, type RecordType, type 
 import { snakeCase } from 'change-case';
 import type pg from 'pg';
 
+import { createAccountGoneError } from '../http-error.ts';
 import type { RecordTables } from './record-tables.ts';
 
 // The range test skips a table with one index lookup, which is the usual case for time-ordered ids. LIMIT keeps the
@@ -32,7 +33,8 @@ export class OwnerRecords implements RecordSource {
       text: 'SELECT last_synced_at FROM owners WHERE id = $1 FOR NO KEY UPDATE',
       values: [this.ownerId],
     });
-    if (!rows[0]) throw new Error(`owner ${this.ownerId} does not exist`);
+    // The account was deleted after this request was authenticated.
+    if (!rows[0]) throw createAccountGoneError();
     return rows[0].last_synced_at.getTime();
   }
 

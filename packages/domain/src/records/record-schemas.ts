@@ -21,6 +21,8 @@ const metadataSchema = z.object({
   deleted: z.boolean().default(false),
   // The record that the user deleted: this one, or the ancestor whose delete cascaded to it.
   deletionRootId: optionalIdSchema,
+  // When the text was erased for good. Once set, it stays set and the record stays deleted.
+  purgedAt: timestampSchema.nullable().default(null),
   fieldTimestamps: createMapSchema(FIELD_KEY_PATTERN, editTimestampSchema).default({}),
   versionVector: createMapSchema(DEVICE_ID_PATTERN, editTimestampSchema).default({}),
   // By field, the ids of deleted records that the field referenced. An undelete puts them back.
@@ -41,10 +43,18 @@ function createRecordSchema<Type extends string, Shape extends z.ZodRawShape>(
   return z.strictObject({ type: z.literal(type), ...metadataSchema.shape, ...fieldsSchema.shape });
 }
 
+/** A deleted issue kind is undeleted when an issue still has it, which a purge would prevent. */
+export const UNPURGEABLE_TYPES: readonly RecordType[] = ['settings', 'issue_kinds'];
+
+const unpurgedCheck = z.refine<Pick<RecordMetadata, 'purgedAt'>>((record) => record.purgedAt === null, {
+  path: ['purgedAt'],
+  error: 'must be null for this type',
+});
+
 /** Keyed by SQL table name. Parents precede their children, which `deriveCascades` relies on. */
 export const RECORD_SCHEMAS = {
-  settings: createRecordSchema('settings', entities.settingsFieldsSchema),
-  issue_kinds: createRecordSchema('issue_kinds', entities.issueKindFieldsSchema),
+  settings: createRecordSchema('settings', entities.settingsFieldsSchema).check(unpurgedCheck),
+  issue_kinds: createRecordSchema('issue_kinds', entities.issueKindFieldsSchema).check(unpurgedCheck),
   reporters: createRecordSchema('reporters', entities.reporterFieldsSchema),
   projects: createRecordSchema('projects', entities.projectFieldsSchema),
   deliverables: createRecordSchema('deliverables', entities.deliverableFieldsSchema),

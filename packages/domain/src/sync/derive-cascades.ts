@@ -7,7 +7,10 @@ import {
   type RecordType,
   type Relation,
   RELATIONS,
+  type TextConflict,
 } from '../records/index.ts';
+import { purgeRecord } from './purge-record.ts';
+import { LONG_TEXT_FIELDS } from './text-conflicts.ts';
 
 /** The stored records, as they are before the write. */
 export interface RecordSource {
@@ -25,31 +28,33 @@ export interface RecordChange {
 
 type ChangesById = Map<string, RecordChange>;
 
-/** Maps the id of each deleted record to its `deletionRootId`. */
-type DeletionRootIds = Map<string, string>;
+/** The deleted records among the targets of some relations, by id. */
+type DeletedTargets = Map<string, AnyRecord>;
 
 function getDeletionRootId(record: AnyRecord | undefined): string | null {
   return record?.deleted ? (record.deletionRootId ?? record.id) : null;
 }
 
-function deriveDeletion(record: AnyRecord, relations: Relation[], deletionRootIds: DeletionRootIds): AnyRecord {
-  const inheritedRootId = relations
+function deriveDeletion(record: AnyRecord, relations: Relation[], deletedTargets: DeletedTargets): AnyRecord {
+  const deletedParents = relations
     .flatMap((relation) => getTargetIds(record, relation))
-    .map((parentId) => deletionRootIds.get(parentId))
-    .find((rootId) => rootId !== undefined);
-  const deletionRootId = getDeletionRootId(record) === record.id ? record.id : (inheritedRootId ?? null);
+    .flatMap((parentId) => deletedTargets.get(parentId) ?? []);
+  const purgedAt = record.purgedAt ?? deletedParents.find((parent) => parent.purgedAt)?.purgedAt;
+  if (purgedAt) return purgeRecord(record, purgedAt);
+
+  const deletionRootId = getDeletionRootId(record) === record.id ? record.id : getDeletionRootId(deletedParents[0]);
   const deleted = deletionRootId !== null;
 
   if (deleted === record.deleted && deletionRootId === record.deletionRootId) return record;
   return { ...record, deleted, deletionRootId };
 }
 
-function deriveReference(record: AnyRecord, relation: Relation, deletionRootIds: DeletionRootIds): AnyRecord {
+function deriveReference(record: AnyRecord, relation: Relation, deletedTargets: DeletedTargets): AnyRecord {
   const targetIds = getTargetIds(record, relation);
-  const clearedIds = targetIds.filter((id) => deletionRootIds.has(id));
+  const clearedIds = targetIds.filter((id) => deletedTargets.has(id));
   if (clearedIds.length === 0 && !record.clearedReferences[relation.field]) return record;
 
-  const remainingIds = targetIds.filter((id) => !deletionRootIds.has(id));
+  const remainingIds = targetIds.filter((id) => !deletedTargets.has(id));
   const clearedReferences = { ...record.clearedReferences, [relation.field]: clearedIds };
   if (clearedIds.length === 0) delete clearedReferences[relation.field];
   return {
@@ -59,11 +64,21 @@ function deriveReference(record: AnyRecord, relation: Relation, deletionRootIds:
   };
 }
 
+function isNewlyPurged({ previous, record }: RecordChange): boolean {
+  return Boolean(record.purgedAt) && !previous?.purgedAt;
+}
+
+function affectsReferencingRecords(change: RecordChange, { onDelete }: Relation): boolean {
+  const { previous, record } = change;
+  if (onDelete === 'clear') return (previous?.deleted ?? false) !== record.deleted;
+  return getDeletionRootId(previous) !== getDeletionRootId(record) || isNewlyPurged(change);
+}
+
 /** Adds the stored records that reference a target whose deletion state changes in this write. */
 async function addReferencingRecords(source: RecordSource, changes: ChangesById, relation: Relation): Promise<void> {
   const targetIds = [...changes.values()]
     .filter(({ record }) => record.type === relation.targetType)
-    .filter(({ previous, record }) => getDeletionRootId(previous) !== getDeletionRootId(record))
+    .filter((change) => affectsReferencingRecords(change, relation))
     .map(({ record }) => record.id);
   if (targetIds.length === 0) return;
 
@@ -91,19 +106,36 @@ async function loadAffectedChanges(
   changes: ChangesById,
   type: RecordType,
   relations: Relation[],
-): Promise<{ affectedChanges: RecordChange[]; deletionRootIds: DeletionRootIds }> {
+): Promise<{ affectedChanges: RecordChange[]; deletedTargets: DeletedTargets }> {
   for (const relation of relations) await addReferencingRecords(source, changes, relation);
   const affectedChanges = [...changes.values()].filter(({ record }) => record.type === type);
 
-  const deletionRootIds: DeletionRootIds = new Map();
+  const deletedTargets: DeletedTargets = new Map();
   for (const relation of relations) {
     const targetIds = new Set(affectedChanges.flatMap(({ record }) => getTargetIds(record, relation)));
     for (const target of await findTargets(source, changes, relation.targetType, [...targetIds])) {
-      const rootId = getDeletionRootId(target);
-      if (rootId !== null) deletionRootIds.set(target.id, rootId);
+      if (target.deleted) deletedTargets.set(target.id, target);
     }
   }
-  return { affectedChanges, deletionRootIds };
+  return { affectedChanges, deletedTargets };
+}
+
+/** A text conflict outlives the deletion of its record, which may be undone, but not the purge. */
+async function purgeTextConflicts(source: RecordSource, changes: ChangesById): Promise<void> {
+  const targetTypes = new Set<string>();
+  for (const change of changes.values()) {
+    if (change.record.type === 'text_conflicts') targetTypes.add(change.record.recordType);
+    else if (isNewlyPurged(change)) targetTypes.add(change.record.type);
+  }
+
+  for (const targetType of RECORD_TYPES.filter((type) => type in LONG_TEXT_FIELDS && targetTypes.has(type))) {
+    const relation: Relation = { type: 'text_conflicts', field: 'recordId', targetType, onDelete: 'cascade' };
+    const { affectedChanges, deletedTargets } = await loadAffectedChanges(source, changes, relation.type, [relation]);
+    for (const change of affectedChanges) {
+      const purgedAt = deletedTargets.get((change.record as TextConflict).recordId)?.purgedAt;
+      if (purgedAt && !change.record.purgedAt) change.record = purgeRecord(change.record, purgedAt);
+    }
+  }
 }
 
 function getRelations(type: RecordType, onDelete: Relation['onDelete']): Relation[] {
@@ -111,7 +143,7 @@ function getRelations(type: RecordType, onDelete: Relation['onDelete']): Relatio
 }
 
 /**
- * Extends a write with its consequences: descendants follow their parents' deletion state, and optional references
+ * Extends a write with its consequences: descendants follow their parents' deletion and purge, and optional references
  * to deleted records are cleared or, after an undelete, put back. No field timestamp changes, so the device and the
  * server derive the same result. Returns only the records that differ from their stored state.
  */
@@ -120,13 +152,15 @@ export async function deriveCascades(source: RecordSource, directChanges: Record
 
   for (const type of RECORD_TYPES) {
     const relations = getRelations(type, 'cascade');
-    const { affectedChanges, deletionRootIds } = await loadAffectedChanges(source, changes, type, relations);
-    for (const change of affectedChanges) change.record = deriveDeletion(change.record, relations, deletionRootIds);
+    const { affectedChanges, deletedTargets } = await loadAffectedChanges(source, changes, type, relations);
+    for (const change of affectedChanges) change.record = deriveDeletion(change.record, relations, deletedTargets);
   }
 
+  await purgeTextConflicts(source, changes);
+
   for (const relation of RECORD_TYPES.flatMap((type) => getRelations(type, 'clear'))) {
-    const { affectedChanges, deletionRootIds } = await loadAffectedChanges(source, changes, relation.type, [relation]);
-    for (const change of affectedChanges) change.record = deriveReference(change.record, relation, deletionRootIds);
+    const { affectedChanges, deletedTargets } = await loadAffectedChanges(source, changes, relation.type, [relation]);
+    for (const change of affectedChanges) change.record = deriveReference(change.record, relation, deletedTargets);
   }
 
   return [...changes.values()].filter(({ previous, record }) => !isEqual(previous, record));

@@ -4,6 +4,7 @@ export * from './derive-cascades.ts';
 export * from './derived-ids.ts';
 export * from './edit-record.ts';
 export * from './merge-records.ts';
+export * from './purge-record.ts';
 export * from './text-conflicts.ts';
 export * from './timestamp-keys.ts';
 export { getLatestTimestamp } from './version-vectors.ts';

@@ -6,6 +6,7 @@ import * as fc from 'fast-check';
 import { buildRecord, TIMESTAMP } from '../../test/factories.ts';
 import { editRecord } from './edit-record.ts';
 import { mergeRecords } from './merge-records.ts';
+import { purgeRecord } from './purge-record.ts';
 
 const OPTIONS = { seed: 1, numRuns: 300 };
 
@@ -27,16 +28,19 @@ function createStatesArbitrary(type) {
     deviceId: fc.constantFrom('a', 'b', 'c'),
     clockOffsetMs: fc.integer({ min: -5, max: 5 }),
     isAfterPull: fc.boolean(),
+    isPurge: fc.nat(19).map((value) => value === 0 && type === 'issues'),
     changes: CHANGES_BY_TYPE[type],
   });
   return fc.array(editArbitrary, { minLength: 1 }).map((edits) => {
     const states = [buildRecord(type)];
     const statesByDevice = {};
-    for (const { deviceId, clockOffsetMs, isAfterPull, changes } of edits) {
+    for (const { deviceId, clockOffsetMs, isAfterPull, isPurge, changes } of edits) {
       const record = isAfterPull ? states.reduce(mergeRecords) : (statesByDevice[deviceId] ?? states[0]);
       const features = changes.features && { features: { ...record.features, ...changes.features } };
       const timestamp = new Date(Date.parse(TIMESTAMP) + clockOffsetMs).toISOString();
-      statesByDevice[deviceId] = editRecord(record, { ...changes, ...features }, { timestamp, deviceId });
+      const edited = editRecord(record, { ...changes, ...features }, { timestamp, deviceId });
+      statesByDevice[deviceId] =
+        isPurge || record.purgedAt ? purgeRecord(edited, record.purgedAt ?? timestamp) : edited;
       states.push(statesByDevice[deviceId]);
     }
     return states;

@@ -1,8 +1,16 @@
 import type { AnyRecord, FieldValues } from '../records/index.ts';
+import { purgeRecord } from './purge-record.ts';
 import { getTimestampKey, isEditableField, isMapField } from './timestamp-keys.ts';
 import { mergeTimestampMaps, mergeVersionVectors } from './version-vectors.ts';
 
-/** Takes each field of `incoming` whose timestamp is strictly newer. Idempotent and independent of arrival order. */
+function getEarlierTimestamp(left: string | null, right: string | null): string | null {
+  return left && right && right < left ? right : (left ?? right);
+}
+
+/**
+ * Takes each field of `incoming` whose timestamp is strictly newer. A purge on either side wins over every edit.
+ * Idempotent and independent of arrival order.
+ */
 export function mergeRecords<Merged extends AnyRecord>(stored: Merged, incoming: Merged): Merged {
   function isIncomingNewer(key: string): boolean {
     return (incoming.fieldTimestamps[key] ?? '') > (stored.fieldTimestamps[key] ?? '');
@@ -25,11 +33,13 @@ export function mergeRecords<Merged extends AnyRecord>(stored: Merged, incoming:
     }
   }
 
-  return {
+  const merged = {
     ...(values as Merged),
     updatedAt: incoming.updatedAt > stored.updatedAt ? incoming.updatedAt : stored.updatedAt,
     fieldTimestamps: mergeTimestampMaps(stored.fieldTimestamps, incoming.fieldTimestamps),
     versionVector: mergeVersionVectors(stored.versionVector, incoming.versionVector),
     clearedReferences,
   };
+  const purgedAt = getEarlierTimestamp(stored.purgedAt, incoming.purgedAt);
+  return purgedAt ? purgeRecord(merged, purgedAt) : merged;
 }

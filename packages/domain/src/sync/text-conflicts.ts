@@ -58,7 +58,7 @@ export function findOverwrittenText(loser: AnyRecord, winner: AnyRecord): TextCo
 /** Returns the long text that `mergeRecords(stored, incoming)` discards, if the two edits were concurrent. */
 export function findTextConflict(stored: AnyRecord, incoming: AnyRecord): TextConflict | null {
   const field = LONG_TEXT_FIELDS[stored.type];
-  if (!field) return null;
+  if (!field || stored.purgedAt || incoming.purgedAt) return null;
 
   const isIncomingNewer = (incoming.fieldTimestamps[field] ?? '') > (stored.fieldTimestamps[field] ?? '');
   return isIncomingNewer ? findOverwrittenText(stored, incoming) : findOverwrittenText(incoming, stored);

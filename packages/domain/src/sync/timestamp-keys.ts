@@ -20,6 +20,7 @@ const UNEDITABLE_FIELDS = new Set([
   'id',
   'ownerId',
   'updatedAt',
+  'purgedAt',
   'fieldTimestamps',
   'versionVector',
   'clearedReferences',

@@ -155,6 +155,7 @@ export async function createInitialSchema(kysely: Kysely<unknown>): Promise<void
         updated_at timestamptz NOT NULL,
         deleted boolean NOT NULL,
         deletion_root_id uuid,
+        purged_at timestamptz,
         field_timestamps json NOT NULL,
         version_vector json NOT NULL,
         cleared_references jsonb NOT NULL,

@@ -58,6 +58,6 @@ export async function renumberDuplicateIssues(
   return duplicates.flatMap((duplicate) => {
     const issue = { ...duplicate, number: (maxNumbers.get(duplicate.projectId) ?? 0) + 1 };
     maxNumbers.set(issue.projectId, issue.number);
-    return [issue, createRenumberingNote(issue, timestamp)];
+    return issue.purgedAt ? [issue] : [issue, createRenumberingNote(issue, timestamp)];
   });
 }
