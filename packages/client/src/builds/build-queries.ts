@@ -29,8 +29,14 @@ export interface BuildScope {
   versionId: string;
 }
 
+export interface PreviousBuild extends Pick<Build, 'deliverableIds'> {
+  environmentIds: string[];
+}
+
 export interface BuildChoices {
   suggestedNumber: string;
+  /** The project's newest deployed build, or its newest build when none is deployed. */
+  previousBuild: PreviousBuild | null;
   deliverables: Deliverable[];
   environments: Environment[];
 }
@@ -78,8 +84,23 @@ async function suggestBuildNumber(reader: RecordReader, { projectId, versionId }
   return suggestNextLabel(usedNumbers[0] ?? projectBuild?.number ?? '0', usedNumbers);
 }
 
+async function findPreviousBuild(reader: RecordReader, projectId: string): Promise<PreviousBuild | null> {
+  const [build] = await reader.findRecords(
+    'builds',
+    sql`WHERE version_id IN (SELECT id FROM versions WHERE project_id = ${projectId})
+      ORDER BY id IN (SELECT build_id FROM deployments) DESC, built_at DESC, id DESC LIMIT 1`,
+  );
+  if (!build) return null;
+
+  const targets = await reader.executeSql<{ id: string }>(
+    sql`SELECT DISTINCT environment_id AS id FROM deployments WHERE build_id = ${build.id}`,
+  );
+  return { deliverableIds: build.deliverableIds, environmentIds: targets.map((target) => target.id) };
+}
+
 export function observeBuildChoices(store: RecordStore, scope: BuildScope): Observable<BuildChoices> {
-  return store.observeQuery(['builds', 'deliverables', 'environments'], async () => ({
+  return store.observeQuery(['builds', 'deployments', 'deliverables', 'environments'], async () => ({
+    previousBuild: await findPreviousBuild(store, scope.projectId),
     suggestedNumber: await suggestBuildNumber(store, scope),
     deliverables: await getDeliverables(store, scope.projectId),
     environments: await getEnvironments(store, scope.projectId),
@@ -92,4 +113,19 @@ export function observeInitialDeployments(store: RecordStore, buildId: string | 
     SELECT id, environment_id AS environmentId, deployed_at AS deployedAt, note FROM deployments
     WHERE build_id = ${buildId} ORDER BY deployed_at, id`;
   return store.observeQuery([], () => store.executeSql<DeploymentDraft>(query)).pipe(take(1));
+}
+
+export interface ProjectBuild extends Pick<Build, 'id' | 'builtAt'> {
+  buildNumber: string;
+  versionLabel: string;
+}
+
+/** The builds of all of a project's versions, newest first. */
+export function observeProjectBuilds(store: RecordStore, projectId: string): Observable<ProjectBuild[]> {
+  return store.observeQuery(['builds', 'versions'], () =>
+    store.executeSql<ProjectBuild>(sql`
+      SELECT builds.id, built_at AS builtAt, number AS buildNumber, label AS versionLabel
+      FROM versions CROSS JOIN builds ON version_id = versions.id
+      WHERE project_id = ${projectId} ORDER BY built_at DESC, builds.id DESC`),
+  );
 }

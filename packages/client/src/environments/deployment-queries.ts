@@ -1,4 +1,4 @@
-import { compareVersionLabels, type Deployment, selectLatestDeployments } from '@tracker/domain';
+import { compareVersionLabels, type Deployment, isRollback, selectLatestDeployments } from '@tracker/domain';
 import type { Observable } from 'rxjs';
 import sql, { type Sql } from 'sql-template-tag';
 
@@ -21,14 +21,14 @@ export interface DeploymentSummary extends DeployedBuild {
   deliverableNames: string[];
 }
 
-/** Newest first. SQLite treats a negative `limit` as none. */
-async function findDeployedBuilds(reader: RecordReader, condition: Sql, limit = -1): Promise<DeployedBuild[]> {
+/** Newest first. */
+async function findDeployedBuilds(reader: RecordReader, condition: Sql): Promise<DeployedBuild[]> {
   const rows = await reader.executeSql<Omit<DeployedBuild, 'deliverableIds'> & { deliverableIds: string }>(sql`
     SELECT deployments.id, build_id AS buildId, environment_id AS environmentId, deployed_at AS deployedAt, note,
       number AS buildNumber, built_at AS builtAt, version_id AS versionId, label AS versionLabel,
       deliverable_ids AS deliverableIds
     FROM deployments CROSS JOIN builds ON builds.id = build_id CROSS JOIN versions ON versions.id = version_id
-    WHERE ${condition} ORDER BY deployed_at DESC, deployments.created_at DESC, deployments.id DESC LIMIT ${limit}`);
+    WHERE ${condition} ORDER BY deployed_at DESC, deployments.created_at DESC, deployments.id DESC`);
   return rows.map((row) => ({ ...row, deliverableIds: JSON.parse(row.deliverableIds) }));
 }
 
@@ -54,19 +54,21 @@ export function observeLatestDeployments(store: RecordStore, projectId: string):
   return store.observeQuery(OBSERVED_TYPES, () => getLatestDeployments(store, projectId));
 }
 
+export interface DeploymentHistoryEntry extends DeploymentSummary {
+  isRollback: boolean;
+}
+
 /** Newest first. */
 export function observeDeploymentHistory(
   store: RecordStore,
   { projectId, environmentId }: { projectId: string; environmentId: string },
   limit: number,
-): Observable<DeploymentSummary[]> {
-  return store.observeQuery(OBSERVED_TYPES, async () =>
-    addDeliverableNames(
-      store,
-      projectId,
-      await findDeployedBuilds(store, sql`environment_id = ${environmentId}`, limit),
-    ),
-  );
+): Observable<DeploymentHistoryEntry[]> {
+  return store.observeQuery(OBSERVED_TYPES, async () => {
+    const deployments = await findDeployedBuilds(store, sql`environment_id = ${environmentId}`);
+    const page = await addDeliverableNames(store, projectId, deployments.slice(0, limit));
+    return page.map((entry, index) => ({ ...entry, isRollback: isRollback(entry, deployments.slice(index + 1)) }));
+  });
 }
 
 export interface VersionAvailability {

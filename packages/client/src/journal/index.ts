@@ -1,2 +1,3 @@
 export * from './journal-commands.ts';
 export * from './journal-queries.ts';
+export * from './template-queries.ts';

@@ -1,4 +1,4 @@
-import type { JournalEntry } from '@tracker/domain';
+import type { JournalCategory, JournalEntry } from '@tracker/domain';
 import { type Observable, take } from 'rxjs';
 import sql, { join, type Sql } from 'sql-template-tag';
 
@@ -12,10 +12,11 @@ export type JournalLinks = Partial<Pick<JournalEntry, 'projectId' | 'versionId' 
 
 /** An absent property does not filter. */
 export interface JournalFilter extends JournalLinks {
+  category?: JournalCategory;
   searchText?: string;
 }
 
-export interface JournalListItem extends Pick<JournalEntry, 'id' | 'title'> {
+export interface JournalListItem extends Pick<JournalEntry, 'id' | 'title' | 'category'> {
   /** The start of the body, without leading white space. */
   excerpt: string;
   writtenOn: string;
@@ -38,11 +39,12 @@ export function observeLinkedProjectId(store: RecordStore, links: JournalLinks):
   return store.observeQuery([], () => findLinkedProjectId(store, links)).pipe(take(1));
 }
 
-function buildFilterCondition({ projectId, versionId, issueId, searchText = '' }: JournalFilter): Sql {
+function buildFilterCondition({ projectId, versionId, issueId, category, searchText = '' }: JournalFilter): Sql {
   const conditions = [buildSearchCondition('journal_entries', searchText)];
   if (projectId) conditions.push(sql`project_id = ${projectId}`);
   if (versionId) conditions.push(sql`version_id = ${versionId}`);
   if (issueId) conditions.push(sql`issue_id = ${issueId}`);
+  if (category) conditions.push(sql`category = ${category}`);
   return join(conditions, ' AND ');
 }
 
@@ -57,12 +59,22 @@ export function observeJournalList(
       SELECT row_id, coalesce(written_on, date(written_at, 'localtime')) AS writtenOn FROM journal_entries
       WHERE ${buildFilterCondition(filter)} ORDER BY writtenOn DESC, written_at DESC, id DESC LIMIT ${limit}
     )
-    SELECT id, title, writtenOn, substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
+    SELECT id, title, category, writtenOn, substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
       (SELECT name FROM projects WHERE id = journal_entries.project_id) AS projectName,
       (SELECT label FROM versions WHERE id = journal_entries.version_id) AS versionLabel,
       (SELECT number FROM issues WHERE id = journal_entries.issue_id) AS issueNumber
     FROM page CROSS JOIN journal_entries USING (row_id) ORDER BY writtenOn DESC, written_at DESC, id DESC`;
   return store.observeQuery(['journal_entries', 'projects', 'versions', 'issues'], () =>
     store.executeSql<JournalListItem>(query),
+  );
+}
+
+/** A project's entries of the category `lesson`, with their whole text. Newest first. */
+export function observeLessons(store: RecordStore, projectId: string, limit: number): Observable<JournalEntry[]> {
+  return store.observeQuery(['journal_entries'], () =>
+    store.findRecords(
+      'journal_entries',
+      sql`WHERE project_id = ${projectId} AND category = 'lesson' ORDER BY written_at DESC, id DESC LIMIT ${limit}`,
+    ),
   );
 }

@@ -1,2 +1,3 @@
+export * from './notification-queries.ts';
 export * from './reporter-commands.ts';
 export * from './reporter-queries.ts';

@@ -1,7 +1,9 @@
 import { findNextVersion, suggestNextLabel, type Version } from '@tracker/domain';
+import type { Observable } from 'rxjs';
 import sql from 'sql-template-tag';
 
 import type { RecordReader } from '../store/record-reader.ts';
+import type { RecordStore } from '../store/record-store.ts';
 import { getVersions } from './version-queries.ts';
 
 export interface NextVersion {
@@ -27,4 +29,8 @@ export async function checkRelease(
     openIssueCount: await reader.countRecords('issues', sql`WHERE version_id = ${id} AND stage <> 'closed'`),
     nextVersion: { id: nextVersion?.id ?? null, label: nextVersion?.label ?? suggestNextLabel(label, usedLabels) },
   };
+}
+
+export function observeReleaseCheck(store: RecordStore, version: Version): Observable<ReleaseCheck> {
+  return store.observeQuery(['versions', 'issues'], () => checkRelease(store, version));
 }

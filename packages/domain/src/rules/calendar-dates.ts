@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -9,6 +11,15 @@ export function getCalendarDate(instant: Date | number): string {
 /** Returns local midnight of a `YYYY-MM-DD` date. `new Date(calendarDate)` would give UTC midnight. */
 export function parseCalendarDate(calendarDate: string): Date {
   return parseISO(calendarDate);
+}
+
+export function addCalendarDays(calendarDate: string, dayCount: number): string {
+  return getCalendarDate(addDays(parseCalendarDate(calendarDate), dayCount));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countCalendarDays(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
 }
 
 /** Returns `timestamp` moved to a `YYYY-MM-DD` date, with the same local time of day. */

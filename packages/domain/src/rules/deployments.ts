@@ -1,4 +1,5 @@
 import type { Deployment } from '../records/index.ts';
+import { compareVersionLabels } from './versions.ts';
 
 /** A deployment as the editor of its build holds it. */
 export type DeploymentDraft = Pick<Deployment, 'id' | 'environmentId' | 'deployedAt' | 'note'>;
@@ -46,4 +47,24 @@ export function selectLatestDeployments<Selected extends { environmentId: string
     seenIdsByEnvironment.set(deployment.environmentId, [...(seenIds ?? []), ...deliverableIds]);
     return { ...deployment, deliverableIds };
   });
+}
+
+interface ComparableBuild {
+  versionLabel: string;
+  builtAt: string;
+  deliverableIds: string[];
+}
+
+/** Whether `build` is older than the build that it replaced. `earlierBuilds` are one environment's, last deployed first. */
+export function isRollback(build: ComparableBuild, earlierBuilds: readonly ComparableBuild[]): boolean {
+  const replacedBuild = earlierBuilds.find(
+    ({ deliverableIds }) =>
+      deliverableIds.length === 0 ||
+      build.deliverableIds.length === 0 ||
+      deliverableIds.some((id) => build.deliverableIds.includes(id)),
+  );
+  if (!replacedBuild) return false;
+
+  const versionOrder = compareVersionLabels(build.versionLabel, replacedBuild.versionLabel);
+  return versionOrder === 0 ? build.builtAt < replacedBuild.builtAt : versionOrder < 0;
 }

@@ -1,3 +1,5 @@
+export * from '../charts/index.ts';
+export * from '../releases/index.ts';
 export * from './calendar-dates.ts';
 export * from './deployments.ts';
 export * from './features.ts';

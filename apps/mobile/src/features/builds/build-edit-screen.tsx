@@ -7,15 +7,12 @@ import {
   updateBuild,
 } from '@tracker/client';
 import { type Build, type DeploymentDraft, diffDeployments } from '@tracker/domain';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 
 import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
-import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
-import { Button } from '../../ui/button.tsx';
-import { MultiChoiceField } from '../../ui/form/choice-field.tsx';
+import type { ScreenProps } from '../../navigation/route-types.ts';
 import { TimestampField } from '../../ui/form/date-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
@@ -24,7 +21,9 @@ import { LoadingState } from '../../ui/status-views.tsx';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { buildFormSchema, type BuildFormValues } from './build-form-schema.ts';
+import { DeliverablesField } from './deliverables-field.tsx';
 import { DeploymentsField } from './deployments-field.tsx';
+import { RepeatBuildRow } from './repeat-build-row.tsx';
 
 interface BuildFormProps extends BuildScope {
   build: Build | null;
@@ -33,17 +32,14 @@ interface BuildFormProps extends BuildScope {
 }
 
 function BuildForm({ projectId, versionId, build, initialDeployments, choices }: BuildFormProps): ReactNode {
-  const navigation = useAppNavigation();
   const store = useStore();
   const getDeletion = useRecordDeletion('builds');
-  const hasDeliverables = useFeature('deliverables');
   const hasEnvironments = useFeature('environments');
   const builtAt = new Date(store.clock.getTime()).toISOString();
   const form = useEditorForm(buildFormSchema, {
     ...(build ?? { versionId, number: choices.suggestedNumber, builtAt, notes: '', deliverableIds: [] }),
     deployments: initialDeployments,
   });
-  const deliverableOptions = choices.deliverables.map(({ id, name }) => ({ value: id, label: name }));
 
   function saveBuild(
     { deployments, ...fields }: BuildFormValues,
@@ -71,28 +67,14 @@ function BuildForm({ projectId, versionId, build, initialDeployments, choices }:
         onNext={() => form.setFocus('notes')}
       />
       <TimestampField control={form.control} name="builtAt" label="Date" />
-      {hasDeliverables && deliverableOptions.length > 0 && (
-        <MultiChoiceField
-          control={form.control}
-          name="deliverableIds"
-          label="Deliverables"
-          options={deliverableOptions}
-        />
-      )}
-      {hasDeliverables && deliverableOptions.length === 0 && (
-        <Button
-          label="Add a deliverable"
-          icon={Plus}
-          onPress={() => navigation.navigate('DeliverableEdit', { projectId })}
-        />
-      )}
-      {hasEnvironments && (
-        <DeploymentsField
-          form={form}
-          environments={choices.environments}
-          onAddEnvironment={() => navigation.navigate('EnvironmentEdit', { projectId })}
-        />
-      )}
+      {!build && <RepeatBuildRow form={form} choices={choices} />}
+      <DeliverablesField
+        control={form.control}
+        name="deliverableIds"
+        projectId={projectId}
+        deliverables={choices.deliverables}
+      />
+      {hasEnvironments && <DeploymentsField form={form} environments={choices.environments} projectId={projectId} />}
       <TextField control={form.control} name="notes" label="Notes" multiline />
     </FormScreen>
   );

@@ -13,15 +13,16 @@ import { PickerField } from '../../ui/form/picker-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Section } from '../../ui/section.tsx';
+import { AddEnvironmentButton } from '../environments/add-environment-button.tsx';
 import type { BuildFormValues } from './build-form-schema.ts';
 
 interface DeploymentsFieldProps {
   form: UseFormReturn<BuildFormValues>;
   environments: Environment[];
-  onAddEnvironment(): void;
+  projectId: string;
 }
 
-export function DeploymentsField({ form, environments, onAddEnvironment }: DeploymentsFieldProps): ReactNode {
+export function DeploymentsField({ form, environments, projectId }: DeploymentsFieldProps): ReactNode {
   const store = useStore();
   const { control } = form;
   const deployments = useWatch({ control, name: 'deployments' });
@@ -79,7 +80,7 @@ export function DeploymentsField({ form, environments, onAddEnvironment }: Deplo
       {nextEnvironment ? (
         <Button label="Add deployment" icon={Plus} onPress={() => addDeployment(nextEnvironment.id)} />
       ) : (
-        <Button label="Add an environment" icon={Plus} onPress={onAddEnvironment} />
+        <AddEnvironmentButton projectId={projectId} />
       )}
     </>
   );

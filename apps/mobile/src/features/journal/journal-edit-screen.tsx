@@ -15,7 +15,15 @@ export function JournalEditScreen({ route }: ScreenProps<'JournalEdit'>): ReactN
   const projectId = useLiveQuery(observeLinkedProjectId, route.params);
   if (projectId === undefined) return <LoadingState />;
 
-  const newValues = { title: '', body: '', writtenOn: getCalendarDate(clock.getTime()), projectId, versionId, issueId };
+  const newValues = {
+    title: '',
+    body: '',
+    category: null,
+    writtenOn: getCalendarDate(clock.getTime()),
+    projectId,
+    versionId,
+    issueId,
+  };
   return (
     <EditorLoader
       type="journal_entries"

@@ -1,13 +1,13 @@
 import { createJournalEntry, observeVersionChoices, updateJournalEntry } from '@tracker/client';
-import { type JournalEntry, journalEntryFieldsSchema } from '@tracker/domain';
+import type { JournalEntry } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import type * as z from 'zod';
 
 import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
+import { ChoiceField } from '../../ui/form/choice-field.tsx';
 import { DateField } from '../../ui/form/date-field.tsx';
 import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { PickerField } from '../../ui/form/picker-field.tsx';
@@ -16,15 +16,28 @@ import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { IssuePickerField } from '../issue-picker/issue-picker-field.tsx';
 import { useProjectOptions } from '../projects/use-project-options.ts';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { CATEGORY_OPTIONS } from './journal-categories.ts';
+import { journalFormSchema, type JournalFormValues } from './journal-form-schema.ts';
+import { TemplatePicker } from './template-picker.tsx';
 
-const journalFormSchema = journalEntryFieldsSchema
-  .omit({ writtenAt: true, category: true })
-  .refine(({ title, body }) => title !== '' || body.trim() !== '', {
-    path: ['body'],
-    error: 'Write a title or some text',
-  });
+/** Choosing the selected category again clears it. */
+function CategoryField({ form: { control, setValue } }: { form: UseFormReturn<JournalFormValues> }): ReactNode {
+  const category = useWatch({ control, name: 'category' });
 
-type JournalFormValues = z.output<typeof journalFormSchema>;
+  function clearRepeatedChoice(chosenCategory: string): void {
+    if (chosenCategory === category) setValue('category', null, { shouldDirty: true });
+  }
+
+  return (
+    <ChoiceField
+      control={control}
+      name="category"
+      label="Mark as"
+      options={CATEGORY_OPTIONS}
+      onChange={clearRepeatedChoice}
+    />
+  );
+}
 
 /** Keeps the three links within one project. */
 function LinkFields({ form: { control, setValue } }: { form: UseFormReturn<JournalFormValues> }): ReactNode {
@@ -77,9 +90,11 @@ interface JournalFormProps {
   /** Null when the form creates an entry. */
   entry: JournalEntry | null;
   initialValues: JournalFormValues;
+  /** Shown above the fields. */
+  heading?: ReactNode;
 }
 
-export function JournalForm({ entry, initialValues }: JournalFormProps): ReactNode {
+export function JournalForm({ entry, initialValues, heading }: JournalFormProps): ReactNode {
   const store = useStore();
   const getDeletion = useRecordDeletion('journal_entries');
   const form = useEditorForm(journalFormSchema, initialValues);
@@ -93,6 +108,7 @@ export function JournalForm({ entry, initialValues }: JournalFormProps): ReactNo
       }
       deleteAction={entry && getDeletion(entry.id, entry.title || 'Untitled')}
     >
+      {heading}
       <TextField
         control={form.control}
         name="title"
@@ -101,7 +117,9 @@ export function JournalForm({ entry, initialValues }: JournalFormProps): ReactNo
         autoFocus={!entry}
         onNext={() => form.setFocus('body')}
       />
+      {!entry && <TemplatePicker form={form} />}
       <TextField control={form.control} name="body" label="Entry" multiline style={styles.body} />
+      <CategoryField form={form} />
       <DateField control={form.control} name="writtenOn" label="Date" />
       <LinkFields form={form} />
     </FormScreen>

@@ -12,6 +12,7 @@ import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { formatCalendarDate, getFirstLine } from '../../ui/format.ts';
 import { useServices } from '../../ui/services-context.ts';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { CATEGORY_STYLES } from './journal-categories.ts';
 
 interface JournalRowProps {
   entry: JournalListItem;
@@ -46,12 +47,13 @@ export const JournalRow = memo(function JournalRow(props: JournalRowProps): Reac
   const { clock } = useServices();
   const getDeletion = useRecordDeletion('journal_entries');
   const linkLabels = useLinkLabels(props);
+  const category = entry.category && CATEGORY_STYLES[entry.category];
   const firstLine = getFirstLine(entry.excerpt);
   const dateText = formatCalendarDate(entry.writtenOn, clock.getTime());
 
   return (
     <ActionableRow
-      label={[entry.title, firstLine, dateText, ...linkLabels].filter(Boolean).join(', ')}
+      label={[entry.title, firstLine, dateText, category?.label, ...linkLabels].filter(Boolean).join(', ')}
       actions={[getDeletion(entry.id, entry.title || 'Untitled').action]}
       onPress={() => navigation.navigate('JournalEdit', { entryId: entry.id })}
       style={styles.row}
@@ -68,9 +70,10 @@ export const JournalRow = memo(function JournalRow(props: JournalRowProps): Reac
             {firstLine}
           </AppText>
         )}
-        {linkLabels.length > 0 && (
+        {(category || linkLabels.length > 0) && (
           <View style={styles.links}>
             <ChipGroup>
+              {category && <Chip {...category} />}
               {linkLabels.map((label, index) => (
                 <Chip key={index} label={label} />
               ))}

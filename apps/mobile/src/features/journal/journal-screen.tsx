@@ -1,4 +1,5 @@
 import { type JournalLinks, observeJournalList } from '@tracker/client';
+import type { JournalCategory } from '@tracker/domain';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
@@ -18,6 +19,7 @@ import { SearchField } from '../../ui/search-field.tsx';
 import { Section } from '../../ui/section.tsx';
 import { EmptyState } from '../../ui/status-views.tsx';
 import { useProjectOptions } from '../projects/use-project-options.ts';
+import { CATEGORY_OPTIONS } from './journal-categories.ts';
 import { JournalRow } from './journal-row.tsx';
 
 /** `fixedLinks` limits the list to one record's entries, and replaces the project filter. */
@@ -26,11 +28,12 @@ function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
   const refreshRecords = useRefreshHandler();
   const [searchText, setSearchText] = useState('');
   const [selectedProjectId, setSelectedProjectId] = useState<string>();
+  const [category, setCategory] = useState<JournalCategory>();
   const projectOptions = useProjectOptions(selectedProjectId);
   // A deleted project no longer filters.
   const projectId = projectOptions.find((option) => option.value === selectedProjectId)?.value;
   const links = fixedLinks ?? { projectId };
-  const entries = usePagedQuery(observeJournalList, { ...links, searchText });
+  const entries = usePagedQuery(observeJournalList, { ...links, category, searchText });
 
   function openNewEntry(): void {
     navigation.navigate('JournalEdit', links);
@@ -38,6 +41,7 @@ function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
 
   function clearFilters(): void {
     setSearchText('');
+    setCategory(undefined);
     setSelectedProjectId(undefined);
   }
 
@@ -71,11 +75,18 @@ function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
                   onChange={setSelectedProjectId}
                 />
               )}
+              <FilterPill
+                title="Category"
+                anyLabel="All entries"
+                options={CATEGORY_OPTIONS}
+                value={category}
+                onChange={setCategory}
+              />
             </View>
           </>
         }
         emptyState={
-          searchText || projectId ? (
+          searchText || projectId || category ? (
             <EmptyState
               icon={Search}
               title="No matching entries"
@@ -105,6 +116,6 @@ export function LinkedJournalScreen({ route }: ScreenProps<'LinkedJournal'>): Re
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', gap: 8, marginTop: 4 },
+  filters: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 4 },
   groupEnd: { marginBottom: 12 },
 });

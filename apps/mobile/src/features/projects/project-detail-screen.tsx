@@ -4,13 +4,17 @@ import Archive from 'lucide-react-native/icons/archive';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
 
 import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
 import { useRecord } from '../../data/use-record.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
-import { AppText } from '../../ui/app-text.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { DetailHeading } from '../../ui/detail-heading.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
+import { RecentActivitySection } from './recent-activity-section.tsx';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
 import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -53,7 +57,7 @@ function ProjectHeader({ project }: { project: Project }): ReactNode {
   );
 }
 
-export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): ReactNode {
+export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectDetail'>): ReactNode {
   const { projectId } = route.params;
   const project = useRecord('projects', projectId);
   const hasVersions = useFeature('versions');
@@ -67,22 +71,25 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
   return (
     <Screen>
       <ProjectHeader project={project} />
-      <View style={styles.heading}>
-        <AppText role="heading" variant="title">
-          {project.name}
-        </AppText>
-        {project.description !== '' && (
-          <AppText color="textSecondary" selectable>
-            {project.description}
-          </AppText>
-        )}
+      <DetailHeading title={project.name} description={project.description}>
         {project.archived && (
           <ChipGroup>
             <Chip label="Archived" icon={Archive} />
           </ChipGroup>
         )}
-      </View>
-      <ProjectIssuesRow projectId={projectId} />
+      </DetailHeading>
+      <RecentActivitySection projectId={projectId} />
+      <RowGroup>
+        <ProjectIssuesRow projectId={projectId} />
+        <ListRow icon={ChartColumn} title="Insights" onPress={() => navigation.navigate('Insights', { projectId })} />
+        {hasVersions && (
+          <ListRow
+            icon={ScrollText}
+            title="Changelog"
+            onPress={() => navigation.navigate('Changelog', { projectId })}
+          />
+        )}
+      </RowGroup>
       {hasVersions && <VersionsSection projectId={projectId} />}
       {hasEnvironments && <EnvironmentsSection projectId={projectId} />}
       {hasDeliverables && <DeliverablesSection projectId={projectId} />}
@@ -91,7 +98,3 @@ export function ProjectDetailScreen({ route }: ScreenProps<'ProjectDetail'>): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { gap: 4 },
-});

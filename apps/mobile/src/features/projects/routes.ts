@@ -1,4 +1,5 @@
 import type { FeatureRoutes } from '../../navigation/route-types.ts';
+import { InsightsScreen } from '../insights/insights-screen.tsx';
 import { NextUpScreen } from '../next-up/next-up-screen.tsx';
 import { ArchivedProjectsScreen } from './archived-projects-screen.tsx';
 import { ProjectDetailScreen } from './project-detail-screen.tsx';
@@ -12,6 +13,7 @@ declare module '../../navigation/route-types.ts' {
     ProjectDetail: { projectId: string };
     ProjectEdit: { projectId?: string };
     NextUp: undefined;
+    Insights: { projectId: string };
   }
 }
 
@@ -21,6 +23,7 @@ export const projectRoutes: FeatureRoutes = {
     ArchivedProjects: ArchivedProjectsScreen,
     ProjectDetail: ProjectDetailScreen,
     NextUp: NextUpScreen,
+    Insights: InsightsScreen,
   },
   editors: { ProjectEdit: ProjectEditScreen },
 };

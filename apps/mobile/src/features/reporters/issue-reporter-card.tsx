@@ -32,7 +32,7 @@ export function IssueReporterCard({ issueId, reporter, subject }: IssueReporterC
     <Card style={styles.card}>
       <Touchable
         label={`Reporter, ${name}, ${email || 'No e-mail address'}`}
-        onPress={() => navigation.navigate('ReporterEdit', { reporterId })}
+        onPress={() => navigation.navigate(email ? 'ReporterDetail' : 'ReporterEdit', { reporterId })}
         style={styles.reporter}
       >
         <Icon source={User} />

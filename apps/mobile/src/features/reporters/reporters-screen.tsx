@@ -38,7 +38,7 @@ export function ReportersScreen({ navigation }: ScreenProps<'Reporters'>): React
               title={name}
               subtitle={email || 'No e-mail address'}
               actions={[getDeletion(id, name).action]}
-              onPress={() => navigation.navigate('ReporterEdit', { reporterId: id })}
+              onPress={() => navigation.navigate('ReporterDetail', { reporterId: id })}
             />
           </RowCell>
         )}

@@ -26,8 +26,11 @@ interface ReleaseDecision {
 
 interface ReleaseWarningProps extends ReleaseCheck {
   version: Version;
-  /** Receives null when the user does not release. */
-  onDecide(decision: ReleaseDecision | null): void;
+  onDecide(decision: ReleaseDecision): void;
+}
+
+interface PendingWarning extends ReleaseWarningProps {
+  onCancel(): void;
 }
 
 function ReleaseChoices({ version, openIssueCount, nextVersion, onDecide }: ReleaseWarningProps): ReactNode {
@@ -66,40 +69,26 @@ function ReleaseChoices({ version, openIssueCount, nextVersion, onDecide }: Rele
 }
 
 /** The choices precede the list, which can hold hundreds of issues. */
-function ReleaseWarning(props: ReleaseWarningProps): ReactNode {
+export function ReleaseWarning(props: ReleaseWarningProps): ReactNode {
   const getStageName = useStageNames();
   const issues = usePagedQuery(observeIssueList, { versionId: props.version.id, state: 'open' }, 'priority');
   return (
-    <>
-      <ScreenHeader title="Release">
-        <Button
-          label="Edit"
-          accessibilityLabel="Back to editing"
-          variant="plain"
-          onPress={() => props.onDecide(null)}
-        />
-      </ScreenHeader>
-      <ListScreen
-        {...issues}
-        getKey={(issue) => issue.id}
-        renderItem={({ title, number, kindId, stage }, position) => (
-          <RowCell {...position}>
-            <ListRow
-              icon={getKindIcon(kindId)}
-              title={title}
-              subtitle={joinDetails(`#${number}`, getStageName(stage))}
-            />
-          </RowCell>
-        )}
-        header={
-          <>
-            <ReleaseChoices {...props} />
-            <Section title="Open issues" />
-          </>
-        }
-        emptyState={<EmptySection text="No issues are open any more." />}
-      />
-    </>
+    <ListScreen
+      {...issues}
+      getKey={(issue) => issue.id}
+      renderItem={({ title, number, kindId, stage }, position) => (
+        <RowCell {...position}>
+          <ListRow icon={getKindIcon(kindId)} title={title} subtitle={joinDetails(`#${number}`, getStageName(stage))} />
+        </RowCell>
+      )}
+      header={
+        <>
+          <ReleaseChoices {...props} />
+          <Section title="Open issues" />
+        </>
+      }
+      emptyState={<EmptySection text="No issues are open any more." />}
+    />
   );
 }
 
@@ -112,20 +101,28 @@ interface ReleaseConfirmation {
 
 export function useReleaseWarning(): ReleaseConfirmation {
   const store = useStore();
-  const [warningProps, setWarningProps] = useState<ReleaseWarningProps | null>(null);
+  const [warningProps, setWarningProps] = useState<PendingWarning | null>(null);
 
   async function confirmRelease(version: Version): Promise<ReleaseDecision | null> {
     const check = await checkRelease(store, version);
     if (check.openIssueCount === 0) return { nextVersion: null };
 
     const decision = await new Promise<ReleaseDecision | null>((onDecide) =>
-      setWarningProps({ ...check, version, onDecide }),
+      setWarningProps({ ...check, version, onDecide, onCancel: () => onDecide(null) }),
     );
     setWarningProps(null);
     return decision;
   }
 
-  return { warning: warningProps && <ReleaseWarning {...warningProps} />, confirmRelease };
+  const warning = warningProps && (
+    <>
+      <ScreenHeader title="Release">
+        <Button label="Edit" accessibilityLabel="Back to editing" variant="plain" onPress={warningProps.onCancel} />
+      </ScreenHeader>
+      <ReleaseWarning {...warningProps} />
+    </>
+  );
+  return { warning, confirmRelease };
 }
 
 const styles = StyleSheet.create({

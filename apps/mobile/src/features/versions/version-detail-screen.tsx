@@ -15,6 +15,7 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { AddButton, Section } from '../../ui/section.tsx';
 import { LoadingState } from '../../ui/status-views.tsx';
 import { BuildsSection } from '../builds/build-lists.tsx';
+import { BurnUpSection } from '../insights/burn-up-section.tsx';
 import { LinkedJournalSection } from '../journal/linked-journal-section.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
@@ -66,6 +67,7 @@ export function VersionDetailScreen({ navigation, route }: ScreenProps<'VersionD
               </RowGroup>
             )}
             <BuildsSection {...scope} />
+            <BurnUpSection version={summary.version} />
             <LinkedJournalSection versionId={versionId} />
           </View>
         }

@@ -12,6 +12,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { useServices } from '../../ui/services-context.ts';
+import { LessonsRow } from '../journal/lessons-row.tsx';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { useReleaseWarning } from './release-warning.tsx';
@@ -67,6 +68,7 @@ function VersionForm({ projectId, version }: { projectId: string; version: Versi
         autoFocus={status !== 'released'}
         onNext={() => form.setFocus('notes')}
       />
+      {!version && <LessonsRow projectId={projectId} />}
       <ChoiceField
         control={form.control}
         name="status"

@@ -7,7 +7,10 @@ import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { Section } from '../../ui/section.tsx';
+import { LessonsRow } from '../journal/lessons-row.tsx';
+import { ReleaseNotesSection } from '../release-notes/release-notes-section.tsx';
+import { NotificationsSection } from '../reporters/notification-lists.tsx';
+import { isUnreleased } from '@tracker/domain';
 import { useServices } from '../../ui/services-context.ts';
 import { formatProgress, ProgressBar } from './progress-bar.tsx';
 import { formatVersionDates } from './version-row.tsx';
@@ -18,6 +21,11 @@ export function VersionOverview({ version, stageCounts }: VersionSummary): React
   const navigation = useAppNavigation();
   const { clock } = useServices();
   const { id: versionId, projectId } = version;
+
+  function openReleaseFlow(): void {
+    navigation.navigate('Release', { versionId });
+  }
+
   return (
     <View style={styles.overview}>
       <View style={styles.line}>
@@ -36,21 +44,31 @@ export function VersionOverview({ version, stageCounts }: VersionSummary): React
           </AppText>
         </View>
         <ProgressBar stageCounts={stageCounts} />
-        <Button label="Log build" onPress={() => navigation.navigate('BuildEdit', { projectId, versionId })} />
+        <View style={styles.buttons}>
+          <Button
+            label="Log build"
+            onPress={() => navigation.navigate('BuildEdit', { projectId, versionId })}
+            style={styles.button}
+          />
+          {isUnreleased(version) && (
+            <Button label="Release…" variant="primary" onPress={openReleaseFlow} style={styles.button} />
+          )}
+          {version.status === 'released' && (
+            <Button label="Follow up…" onPress={openReleaseFlow} style={styles.button} />
+          )}
+        </View>
       </Card>
-      {version.notes !== '' && (
-        <Section title="Release notes">
-          <Card>
-            <AppText selectable>{version.notes}</AppText>
-          </Card>
-        </Section>
-      )}
+      {version.status === 'planned' && <LessonsRow projectId={projectId} />}
+      <NotificationsSection versionId={versionId} />
+      <ReleaseNotesSection version={version} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   overview: { gap: 12, marginBottom: 12 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  button: { flexGrow: 1, minWidth: '45%' },
   dates: { textAlign: 'right' },
   progress: { flexShrink: 0 },
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 12 },

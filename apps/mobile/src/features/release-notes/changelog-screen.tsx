@@ -1,0 +1,72 @@
+import { getChangelogMarkdown, observeChangelog } from '@tracker/client';
+import type { ChangelogEntry } from '@tracker/domain';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useStore } from '../../data/session-context.ts';
+import { usePagedQuery } from '../../data/use-live-query.ts';
+import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
+import { AppText } from '../../ui/app-text.tsx';
+import { Card, RowGroup } from '../../ui/card.tsx';
+import { formatCalendarDate } from '../../ui/format.ts';
+import { ListRow } from '../../ui/list-row.tsx';
+import { ListScreen } from '../../ui/list-screen.tsx';
+import { ScreenHeader } from '../../ui/screen-header.tsx';
+import { useServices } from '../../ui/services-context.ts';
+import { EmptyState } from '../../ui/status-views.tsx';
+import { ShareMenu } from './share-menu.tsx';
+
+function ChangelogCard({ entry }: { entry: ChangelogEntry }): ReactNode {
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  return (
+    <View style={styles.card}>
+      <RowGroup>
+        <ListRow
+          title={entry.label}
+          isMonospace
+          detail={entry.releasedAt ? formatCalendarDate(entry.releasedAt, clock.getTime()) : undefined}
+          onPress={() => navigation.navigate('VersionDetail', { versionId: entry.id })}
+        />
+        {entry.notes !== '' && (
+          <Card>
+            <AppText selectable>{entry.notes}</AppText>
+          </Card>
+        )}
+      </RowGroup>
+    </View>
+  );
+}
+
+export function ChangelogScreen({ navigation, route }: ScreenProps<'Changelog'>): ReactNode {
+  const { projectId } = route.params;
+  const store = useStore();
+  const entries = usePagedQuery(observeChangelog, projectId);
+  return (
+    <>
+      <ScreenHeader title="Changelog">
+        {Boolean(entries.items?.length) && (
+          <ShareMenu label="Share changelog" getMarkdown={() => getChangelogMarkdown(store, projectId)} />
+        )}
+      </ScreenHeader>
+      <ListScreen
+        {...entries}
+        getKey={(entry) => entry.id}
+        renderItem={(entry) => <ChangelogCard entry={entry} />}
+        emptyState={
+          <EmptyState
+            icon={ScrollText}
+            title="No releases yet"
+            message="The notes of each released version appear here."
+            action={{ label: 'See versions', onPress: () => navigation.navigate('Versions', { projectId }) }}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginBottom: 12 },
+});

@@ -1,0 +1,3 @@
+export * from './plain-text.ts';
+export * from './release-notes.ts';
+export * from './reporter-notifications.ts';
