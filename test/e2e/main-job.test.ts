@@ -5,27 +5,11 @@ import { test } from './fixtures.ts';
 
 /** Ends on Version Detail. */
 async function completeMainJob(phone: PhonePage) {
-  await phone.pressButton('New project');
-  await phone.enterText('Name', 'Tidepool');
-  await phone.pressButton('Save');
-
-  await phone.pressButton('Tidepool');
-  await phone.pressButton('Add version');
-  await phone.enterText('Label', '1.0');
-  await phone.pressButton('Save');
-
-  await phone.pressButton('1.0');
+  await phone.planVersion('Tidepool', '1.0');
   await phone.pressButton('Add issue');
   await phone.enterText('Title', 'Crash on launch');
   await phone.pressButton('Save');
-
-  await phone.openTab('Issues');
-  await phone.pressButton('Crash on launch');
-  for (const stage of ['Data gathering', 'Analysis', 'Coding', 'Testing']) await phone.pressButton(`Move to ${stage}`);
-  await phone.pressButton('Close issue');
-  await phone.chooseOption('Fixed');
-  await phone.pressButton('Save');
-  await phone.openTab('Projects');
+  await phone.fixIssue('Crash on launch');
 }
 
 test('closing the only issue of a version completes its progress', async ({ openPhone }) => {

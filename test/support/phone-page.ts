@@ -43,6 +43,30 @@ export class PhonePage {
     await this.getControl('button', 'New project').waitFor();
   }
 
+  /** Creates a project with one version, and opens that version. */
+  async planVersion(projectName: string, label: string) {
+    await this.pressButton('New project');
+    await this.enterText('Name', projectName);
+    await this.pressButton('Save');
+
+    await this.pressButton(projectName);
+    await this.pressButton('Add version');
+    await this.enterText('Label', label);
+    await this.pressButton('Save');
+    await this.pressButton(label);
+  }
+
+  /** Moves a reported issue through every stage, and returns to the Projects tab. */
+  async fixIssue(title: string) {
+    await this.openTab('Issues');
+    await this.pressButton(title);
+    for (const stage of ['Data gathering', 'Analysis', 'Coding', 'Testing']) await this.pressButton(`Move to ${stage}`);
+    await this.pressButton('Close issue');
+    await this.chooseOption('Fixed');
+    await this.pressButton('Save');
+    await this.openTab('Projects');
+  }
+
   async waitUntilSynced() {
     await this.openTab('Settings');
     await this.getText('Up to date').waitFor();

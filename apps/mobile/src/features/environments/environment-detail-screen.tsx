@@ -25,6 +25,7 @@ import { useServices } from '../../ui/services-context.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { formatBuild } from './format-build.ts';
 import { useLatestDeployments } from './use-latest-deployments.ts';
 
@@ -61,6 +62,7 @@ function EnvironmentOverview({ environment }: { environment: Environment }): Rea
   return (
     <>
       <DetailHeading title={environment.name} description={environment.description} />
+      <TextConflictNotice recordId={environment.id} />
       {deployments.length > 0 && (
         <RowGroup>
           {deployments.map((deployment) => (
@@ -137,3 +139,7 @@ export function EnvironmentDetailScreen({ navigation, route }: ScreenProps<'Envi
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { gap: 12 },
+});

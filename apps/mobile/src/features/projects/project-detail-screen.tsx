@@ -28,6 +28,7 @@ import { ProjectIssuesRow } from '../issues/project-issues-row.tsx';
 import { LinkedJournalSection } from '../journal/linked-journal-section.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { VersionsSection } from '../versions/versions-section.tsx';
 
 function ProjectHeader({ project }: { project: Project }): ReactNode {
@@ -78,6 +79,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
           </ChipGroup>
         )}
       </DetailHeading>
+      <TextConflictNotice recordId={projectId} />
       <RecentActivitySection projectId={projectId} />
       <RowGroup>
         <ProjectIssuesRow projectId={projectId} />

@@ -1,11 +1,11 @@
 import { getChangelogMarkdown, observeChangelog } from '@tracker/client';
 import type { ChangelogEntry } from '@tracker/domain';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../data/session-context.ts';
-import { usePagedQuery } from '../../data/use-live-query.ts';
+import { useLiveQuery } from '../../data/use-live-query.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Card, RowGroup } from '../../ui/card.tsx';
@@ -16,6 +16,9 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { EmptyState } from '../../ui/status-views.tsx';
 import { ShareMenu } from './share-menu.tsx';
+
+// Smaller than other lists' pages, because one entry can fill the screen.
+const PAGE_SIZE = 10;
 
 function ChangelogCard({ entry }: { entry: ChangelogEntry }): ReactNode {
   const navigation = useAppNavigation();
@@ -42,16 +45,19 @@ function ChangelogCard({ entry }: { entry: ChangelogEntry }): ReactNode {
 export function ChangelogScreen({ navigation, route }: ScreenProps<'Changelog'>): ReactNode {
   const { projectId } = route.params;
   const store = useStore();
-  const entries = usePagedQuery(observeChangelog, projectId);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const entries = useLiveQuery(observeChangelog, projectId, limit);
+  const entryCount = entries?.length ?? 0;
   return (
     <>
       <ScreenHeader title="Changelog">
-        {Boolean(entries.items?.length) && (
+        {entryCount > 0 && (
           <ShareMenu label="Share changelog" getMarkdown={() => getChangelogMarkdown(store, projectId)} />
         )}
       </ScreenHeader>
       <ListScreen
-        {...entries}
+        items={entries}
+        onEndReached={() => setLimit(entryCount + PAGE_SIZE)}
         getKey={(entry) => entry.id}
         renderItem={(entry) => <ChangelogCard entry={entry} />}
         emptyState={

@@ -20,6 +20,7 @@ import { useServices } from '../../ui/services-context.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { ReporterIssuesSection } from './reporter-issue-lists.tsx';
 
 export function ReporterDetailScreen({ navigation, route }: ScreenProps<'ReporterDetail'>): ReactNode {
@@ -55,6 +56,7 @@ export function ReporterDetailScreen({ navigation, route }: ScreenProps<'Reporte
         header={
           <View style={styles.header}>
             <DetailHeading title={reporter.name} description={reporter.email || 'No e-mail address'} />
+            <TextConflictNotice recordId={reporterId} />
             {reporter.notes !== '' && (
               <Card>
                 <AppText selectable>{reporter.notes}</AppText>

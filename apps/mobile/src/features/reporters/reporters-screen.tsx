@@ -1,4 +1,5 @@
 import { observeReporters, type ReporterContact } from '@tracker/client';
+import Pencil from 'lucide-react-native/icons/pencil';
 import User from 'lucide-react-native/icons/user';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -37,7 +38,14 @@ export function ReportersScreen({ navigation }: ScreenProps<'Reporters'>): React
               icon={User}
               title={name}
               subtitle={email || 'No e-mail address'}
-              actions={[getDeletion(id, name).action]}
+              actions={[
+                {
+                  label: 'Edit',
+                  icon: Pencil,
+                  onSelect: () => navigation.navigate('ReporterEdit', { reporterId: id }),
+                },
+                getDeletion(id, name).action,
+              ]}
               onPress={() => navigation.navigate('ReporterDetail', { reporterId: id })}
             />
           </RowCell>

@@ -53,7 +53,7 @@ describe('the Reporters list', () => {
   });
 
   test('an edit appears in the list', async () => {
-    await pressButton('Ada');
+    await runRowAction('Ada', 'Edit');
     await enterText('Name', 'Ada Lovelace');
     await pressButton('Save');
 
@@ -62,6 +62,7 @@ describe('the Reporters list', () => {
 
   test('deleting the last reporter shows the empty state', async () => {
     await pressButton('Ada');
+    await pressButton('Edit reporter');
     await pressButton('Delete reporter');
     await pressButton('Delete');
 
@@ -174,4 +175,21 @@ describe('e-mailing', () => {
       expect(await screen.findByText('No other mail app found')).toBeOnTheScreen();
     });
   });
+});
+
+test.each([
+  ['issues', 'Tidepool #1 · Reported'],
+  ['e-mails', 'Can you send a log?'],
+])("a reporter's screen shows their %s", async (_sectionName, expectedText) => {
+  await renderApp(async (store) => {
+    const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Ada', email: 'ada@example.com' });
+    const { id: issueId } = await insertIssue(store, { reporterId, title: 'Crash' });
+    await insertRecord(store, 'email_logs', { issueId, reporterId, subject: 'Can you send a log?' });
+  });
+  await openIssue('Crash');
+
+  await pressButton('Reporter, Ada');
+  await findButton('Edit reporter');
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -12,6 +12,7 @@ import { ReleaseNotesSection } from '../release-notes/release-notes-section.tsx'
 import { NotificationsSection } from '../reporters/notification-lists.tsx';
 import { isUnreleased } from '@tracker/domain';
 import { useServices } from '../../ui/services-context.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { formatProgress, ProgressBar } from './progress-bar.tsx';
 import { formatVersionDates } from './version-row.tsx';
 import { VERSION_STATUS_STYLES } from './version-status.ts';
@@ -34,6 +35,7 @@ export function VersionOverview({ version, stageCounts }: VersionSummary): React
         </AppText>
         <Chip {...VERSION_STATUS_STYLES[version.status]} />
       </View>
+      <TextConflictNotice recordId={versionId} />
       <Card>
         <View style={styles.line}>
           <AppText variant="headline" style={styles.progress}>
