@@ -25,12 +25,15 @@ export function observePrioritizedIssues(store: RecordStore, limit: number): Obs
 
   return store.observeQuery(['issues', 'versions', 'projects', 'issue_kinds', 'settings'], async () => {
     const hasVersions = isFeatureEnabled(await getSettings(store), 'versions');
+    // `planned` is joined by `row_id`, so that selecting the page reads indexes only.
     return store.executeSql<PrioritizedIssue>(sql`
       WITH targets AS MATERIALIZED (
         SELECT id AS version_id, target_date AS targetDate FROM versions
         WHERE ${Number(hasVersions)} AND status <> 'abandoned'
+      ), planned AS MATERIALIZED (
+        SELECT row_id, targetDate FROM targets CROSS JOIN issues USING (version_id) WHERE stage <> 'closed'
       ), page AS (
-        SELECT row_id, targetDate FROM issues LEFT JOIN targets USING (version_id)
+        SELECT row_id, targetDate FROM issues LEFT JOIN planned USING (row_id)
         WHERE stage <> 'closed' AND project_id NOT IN (SELECT id FROM projects WHERE archived) ${orderBy} LIMIT ${limit}
       )
       SELECT ${ISSUE_COLUMNS}, targetDate FROM page CROSS JOIN issues USING (row_id) ${orderBy}`);

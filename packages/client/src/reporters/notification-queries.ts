@@ -20,7 +20,8 @@ export interface ReporterNotification {
 }
 
 function findUnnotifiedIssues(reader: RecordReader, version: Version): Promise<ReportedIssue[]> {
-  // Recursive, because the original of a duplicate can later be closed as a duplicate itself.
+  // Recursive, because the original of a duplicate can later be closed as a duplicate itself. The unary `+` makes
+  // SQLite search by reporter, which reads fewer issues than a search by project.
   return reader.executeSql(sql`
     WITH RECURSIVE links (reported_id, original_id) AS (
       SELECT id, iif(resolution = 'duplicate', duplicate_of_issue_id, id) FROM issues

@@ -20,6 +20,7 @@ import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { buildFormSchema, type BuildFormValues } from './build-form-schema.ts';
 import { DeliverablesField } from './deliverables-field.tsx';
 import { DeploymentsField } from './deployments-field.tsx';
@@ -57,6 +58,7 @@ function BuildForm({ projectId, versionId, build, initialDeployments, choices }:
       violationFields={{ build_number_duplicate: 'number' }}
       deleteAction={build && getDeletion(build.id, build.number)}
     >
+      {build && <TextConflictNotice recordId={build.id} isInEditor />}
       {/* Not focused: the number is already filled in, and the keyboard would cover the deployments. */}
       <TextField
         control={form.control}

@@ -6,8 +6,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePagedQuery } from '../../data/use-live-query.ts';
 import { useFeature } from '../../data/settings-context.ts';
+import { usePagedQuery } from '../../data/use-live-query.ts';
 import { useRecord } from '../../data/use-record.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
 import { Button } from '../../ui/button.tsx';

@@ -10,8 +10,8 @@ import { formatTimestampDay, getFirstLine, joinDetails } from '../../ui/format.t
 import { ListRow } from '../../ui/list-row.tsx';
 import { AddButton, PREVIEW_LIMIT, Section, SectionPreview } from '../../ui/section.tsx';
 import { SectionScreen } from '../../ui/section-screen.tsx';
-import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { useServices } from '../../ui/services-context.ts';
+import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { formatBuild } from './format-build.ts';
 import { useLatestDeployments } from './use-latest-deployments.ts';
 

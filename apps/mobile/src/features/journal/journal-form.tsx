@@ -13,9 +13,11 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { PickerField } from '../../ui/form/picker-field.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
+import { useDraft } from '../drafts/use-draft.ts';
 import { IssuePickerField } from '../issue-picker/issue-picker-field.tsx';
 import { useProjectOptions } from '../projects/use-project-options.ts';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { CATEGORY_OPTIONS } from './journal-categories.ts';
 import { journalFormSchema, type JournalFormValues } from './journal-form-schema.ts';
 import { TemplatePicker } from './template-picker.tsx';
@@ -98,23 +100,27 @@ export function JournalForm({ entry, initialValues, heading }: JournalFormProps)
   const store = useStore();
   const getDeletion = useRecordDeletion('journal_entries');
   const form = useEditorForm(journalFormSchema, initialValues);
+  const { issueId, versionId, projectId } = initialValues;
+  const draft = useDraft(form, entry ?? { kind: 'journal-entry', parentId: issueId ?? versionId ?? projectId });
 
   return (
     <FormScreen
       title={entry ? 'Journal entry' : 'New entry'}
       form={form}
+      draft={draft}
       onSave={(values, changes) =>
         entry ? updateJournalEntry(store, entry.id, changes) : createJournalEntry(store, values)
       }
       deleteAction={entry && getDeletion(entry.id, entry.title || 'Untitled')}
     >
       {heading}
+      {entry && <TextConflictNotice recordId={entry.id} isInEditor />}
       <TextField
         control={form.control}
         name="title"
         label="Title"
-        // An existing entry is opened for reading too, and the keyboard would cover it.
-        autoFocus={!entry}
+        // An existing or prefilled entry is read first, and the keyboard would cover it.
+        autoFocus={!entry && initialValues.title === ''}
         onNext={() => form.setFocus('body')}
       />
       {!entry && <TemplatePicker form={form} />}

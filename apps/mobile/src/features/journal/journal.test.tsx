@@ -188,3 +188,23 @@ test('"See all" lists every entry of a project', async () => {
 
   expect(await findButton('Day 1')).toBeOnTheScreen();
 });
+
+describe('a draft', () => {
+  async function typeEntry() {
+    const device = await renderApp();
+    await openTab('Journal');
+    await pressButton('New journal entry');
+    await enterText('Entry', 'Half a thought');
+    return device;
+  }
+
+  test('survives Back', async () => {
+    await typeEntry();
+
+    await pressButton('Cancel');
+    await pressButton('Keep draft');
+    await pressButton('New journal entry');
+
+    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
+});

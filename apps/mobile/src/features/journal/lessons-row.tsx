@@ -1,5 +1,6 @@
 import { observeLessons } from '@tracker/client';
 import { type ReactNode, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useFeature } from '../../data/settings-context.ts';
 import { usePagedQuery } from '../../data/use-live-query.ts';
@@ -11,7 +12,6 @@ import { ListScreen } from '../../ui/list-screen.tsx';
 import { EmptySection } from '../../ui/section.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { Sheet } from '../../ui/sheet.tsx';
-import { Keyboard, StyleSheet } from 'react-native';
 import { CATEGORY_STYLES } from './journal-categories.ts';
 
 /** Opens a project's lessons in a sheet, which also works over an editor. Renders nothing without lessons. */

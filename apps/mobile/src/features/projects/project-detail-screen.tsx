@@ -1,22 +1,21 @@
 import { updateProject } from '@tracker/client';
 import type { Project } from '@tracker/domain';
 import Archive from 'lucide-react-native/icons/archive';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
+import type { ReactNode } from 'react';
 
 import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
 import { useRecord } from '../../data/use-record.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
 import { RowGroup } from '../../ui/card.tsx';
-import { DetailHeading } from '../../ui/detail-heading.tsx';
-import { ListRow } from '../../ui/list-row.tsx';
-import { RecentActivitySection } from './recent-activity-section.tsx';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
+import { DetailHeading } from '../../ui/detail-heading.tsx';
 import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
+import { ListRow } from '../../ui/list-row.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { LoadingState } from '../../ui/status-views.tsx';
@@ -30,6 +29,7 @@ import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
 import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { VersionsSection } from '../versions/versions-section.tsx';
+import { RecentActivitySection } from './recent-activity-section.tsx';
 
 function ProjectHeader({ project }: { project: Project }): ReactNode {
   const navigation = useAppNavigation();

@@ -2,13 +2,14 @@ import { observeArchivedProjectCount, observeProjectSummaries, type ProjectSort 
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
 import { useRefreshHandler } from '../../data/session-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import type { ScreenProps } from '../../navigation/route-types.ts';
 import { RowGroup } from '../../ui/card.tsx';
-import { MenuButton } from '../../ui/icon-button.tsx';
+import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
 import { ListRow } from '../../ui/list-row.tsx';
 import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
@@ -29,6 +30,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactNo
   return (
     <>
       <ScreenHeader title="Projects">
+        <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
         <MenuButton
           icon={ArrowUpDown}
           label="Sort projects"

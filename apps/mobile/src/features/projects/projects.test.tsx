@@ -46,6 +46,14 @@ describe('Projects list', () => {
     await waitFor(async () => expect(await findTexts(/^(alpha|Zebra)$/)).toEqual(expectedNames));
   });
 
+  test('the search button opens the search', async () => {
+    await renderApp();
+
+    await pressButton('Search');
+
+    expect(await screen.findByLabelText('Search everything')).toBeOnTheScreen();
+  });
+
   test('an archived project moves under "Archived"', async () => {
     await renderApp((store) => insertRecord(store, 'projects', { name: 'Tidepool' }));
 
@@ -148,4 +156,23 @@ describe.each([
 
     expect(await findButton('Row 106')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['projects', 'description', ['Tidepool']],
+  ['versions', 'notes', ['Tidepool', '1.0']],
+  ['environments', 'description', ['Tidepool', 'TestFlight']],
+  ['deliverables', 'notes', ['Tidepool', 'iOS app']],
+  ['journal_entries', 'body', ['Tidepool', 'Last journal entry']],
+] as const)('the screen of one of the %s shows a conflict in its %s', async (recordType, field, buttonNames) => {
+  await renderApp(async (store) => {
+    const project = await insertRecord(store, 'projects');
+    const record =
+      recordType === 'projects' ? project : await insertRecord(store, recordType, { projectId: project.id });
+    await insertRecord(store, 'text_conflicts', { recordType, recordId: record.id, field, text: 'Other text' });
+  });
+
+  for (const buttonName of buttonNames) await pressButton(buttonName);
+
+  expect(await findButton('Edited on two devices')).toBeOnTheScreen();
 });

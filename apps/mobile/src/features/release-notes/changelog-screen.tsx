@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../data/session-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
-import { AppText } from '../../ui/app-text.tsx';
 import { Card, RowGroup } from '../../ui/card.tsx';
 import { formatCalendarDate } from '../../ui/format.ts';
 import { ListRow } from '../../ui/list-row.tsx';
@@ -15,12 +14,13 @@ import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { EmptyState } from '../../ui/status-views.tsx';
+import { Markdown } from '../markdown/markdown.tsx';
 import { ShareMenu } from './share-menu.tsx';
 
 // Smaller than other lists' pages, because one entry can fill the screen.
 const PAGE_SIZE = 10;
 
-function ChangelogCard({ entry }: { entry: ChangelogEntry }): ReactNode {
+function ChangelogCard({ projectId, entry }: { projectId: string; entry: ChangelogEntry }): ReactNode {
   const navigation = useAppNavigation();
   const { clock } = useServices();
   return (
@@ -34,7 +34,7 @@ function ChangelogCard({ entry }: { entry: ChangelogEntry }): ReactNode {
         />
         {entry.notes !== '' && (
           <Card>
-            <AppText selectable>{entry.notes}</AppText>
+            <Markdown key={entry.id} source={entry.notes} projectId={projectId} />
           </Card>
         )}
       </RowGroup>
@@ -59,7 +59,7 @@ export function ChangelogScreen({ navigation, route }: ScreenProps<'Changelog'>)
         items={entries}
         onEndReached={() => setLimit(entryCount + PAGE_SIZE)}
         getKey={(entry) => entry.id}
-        renderItem={(entry) => <ChangelogCard entry={entry} />}
+        renderItem={(entry) => <ChangelogCard projectId={projectId} entry={entry} />}
         emptyState={
           <EmptyState
             icon={ScrollText}

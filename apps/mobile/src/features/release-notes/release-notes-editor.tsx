@@ -15,6 +15,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { formatCount } from '../../ui/format.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
+import { TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { type FlowStep, StepHeading } from '../release/step-heading.tsx';
 import { ShareMenu } from './share-menu.tsx';
@@ -83,6 +84,12 @@ export function ReleaseNotesEditScreen({ route }: ScreenProps<'ReleaseNotesEdit'
 }
 
 const styles = StyleSheet.create({
-  hint: { minHeight: 48, flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', paddingStart: 4 },
+  hint: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingStart: 4,
+  },
   notes: { minHeight: 280 },
 });

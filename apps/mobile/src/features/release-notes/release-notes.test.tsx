@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { insertIssue, insertVersion } from '@tracker/client/test';
 
 import { renderApp } from '../../../test/render-app.tsx';
-import { chooseMenuItem, findTexts, openVersion, pressButton } from '../../../test/user-actions.ts';
+import { chooseMenuItem, findTexts, openVersion, pressButton, toggleCheckbox } from '../../../test/user-actions.ts';
 
 function renderReleases(notes: string) {
   return renderApp(async (store) => {
@@ -59,6 +59,15 @@ test.each([
   await chooseMenuItem('Share release notes', itemLabel);
 
   expect(services.shareText).toHaveBeenCalledWith(expectedText);
+});
+
+test('a checklist in the notes toggles on tap', async () => {
+  await renderReleases('- [ ] Upload **screenshots**');
+  await openVersion('Tidepool', '1.10');
+
+  await toggleCheckbox('Upload screenshots');
+
+  expect(await screen.findByRole('checkbox', { name: 'Upload screenshots', checked: true })).toBeOnTheScreen();
 });
 
 describe('the changelog', () => {

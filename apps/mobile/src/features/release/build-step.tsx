@@ -55,6 +55,14 @@ function BuildStepForm({ projectId, versionId, step, choices, loggedBuilds }: Bu
   const buildOptions = loggedBuilds.map(({ id, number }) => ({ value: id, label: `Build ${number}` }));
   const environmentOptions = environments.map(({ id, name }) => ({ value: id, label: name }));
 
+  function resetBuildFields(buildId: string): void {
+    // An invalid number must not block saving while its field is hidden.
+    form.resetField('number');
+    // A logged build may be in the default environments already.
+    if (buildId === NEW_BUILD_ID) form.resetField('environmentIds');
+    else form.setValue('environmentIds', []);
+  }
+
   /** Resolves with false, which keeps the screen open for the next step. */
   async function saveStep({ buildId, environmentIds, ...fields }: z.output<typeof buildStepSchema>): Promise<false> {
     const timestamp = new Date(store.clock.getTime()).toISOString();
@@ -88,8 +96,7 @@ function BuildStepForm({ projectId, versionId, step, choices, loggedBuilds }: Bu
           name="buildId"
           label="Build to release"
           options={[{ value: NEW_BUILD_ID, label: 'A new build' }, ...buildOptions]}
-          // An invalid number must not block saving while its field is hidden.
-          onChange={() => form.resetField('number')}
+          onChange={resetBuildFields}
         />
       )}
       {isNewBuild && <TextField control={control} name="number" label="Build number" isCode selectTextOnFocus />}

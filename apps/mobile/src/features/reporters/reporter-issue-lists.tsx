@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 
 import { useLiveQuery, usePagedQuery } from '../../data/use-live-query.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
+import { joinDetails } from '../../ui/format.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { AddButton, PREVIEW_LIMIT, Section, SectionPreview } from '../../ui/section.tsx';
 import { SectionScreen } from '../../ui/section-screen.tsx';
-import { joinDetails } from '../../ui/format.ts';
 import { getKindIcon } from '../issues/issue-styles.ts';
 import { useStageNames } from '../stages/stage-styles.ts';
 

@@ -1,7 +1,7 @@
 import type { FeatureRoutes } from '../../navigation/route-types.ts';
 import { ReporterDetailScreen } from './reporter-detail-screen.tsx';
-import { ReporterIssuesScreen } from './reporter-issue-lists.tsx';
 import { ReporterEditScreen } from './reporter-edit-screen.tsx';
+import { ReporterIssuesScreen } from './reporter-issue-lists.tsx';
 import { ReportersScreen } from './reporters-screen.tsx';
 
 declare module '../../navigation/route-types.ts' {

@@ -9,10 +9,13 @@ import { RowCell } from '../../ui/card.tsx';
 import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { AddButton, EmptySection } from '../../ui/section.tsx';
+import { InlineAddRow } from '../issues/inline-add-row.tsx';
 import { IssueRow } from '../issues/issue-row.tsx';
 import { StageChip } from '../stages/stage-chip.tsx';
 
 interface TodoListProps {
+  projectId: string;
+  versionId: string;
   /** In stage order. Undefined while loading. */
   items: IssueListItem[] | undefined;
   header?: ReactElement;
@@ -21,11 +24,18 @@ interface TodoListProps {
 }
 
 /** A version's issues, grouped by stage. */
-export function TodoList(listProps: TodoListProps): ReactNode {
+export function TodoList({ projectId, versionId, header, ...listProps }: TodoListProps): ReactNode {
   const refreshRecords = useRefreshHandler();
   return (
     <ListScreen
       {...listProps}
+      hasInputRow
+      header={
+        <View style={styles.groupEnd}>
+          {header}
+          <InlineAddRow projectId={projectId} versionId={versionId} />
+        </View>
+      }
       getKey={(issue) => issue.id}
       getGroupKey={(issue) => issue.stage}
       renderItem={(issue, position) => (
@@ -57,7 +67,7 @@ export function TodoListScreen({ navigation, route }: ScreenProps<'TodoList'>): 
       <ScreenHeader title="To-do list">
         <AddButton label="Add issue" onPress={() => navigation.navigate('IssueEdit', route.params)} />
       </ScreenHeader>
-      <TodoList {...issues} />
+      <TodoList {...issues} {...route.params} />
     </>
   );
 }

@@ -45,6 +45,7 @@ export function VersionDetailScreen({ navigation, route }: ScreenProps<'VersionD
         <MenuButton icon={Ellipsis} label="Version actions" items={[getDeletion(versionId, label).action]} />
       </ScreenHeader>
       <TodoList
+        {...scope}
         items={issues}
         header={
           <>

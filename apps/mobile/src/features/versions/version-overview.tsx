@@ -1,4 +1,5 @@
 import type { VersionSummary } from '@tracker/client';
+import { isUnreleased } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,11 +8,10 @@ import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
+import { useServices } from '../../ui/services-context.ts';
 import { LessonsRow } from '../journal/lessons-row.tsx';
 import { ReleaseNotesSection } from '../release-notes/release-notes-section.tsx';
 import { NotificationsSection } from '../reporters/notification-lists.tsx';
-import { isUnreleased } from '@tracker/domain';
-import { useServices } from '../../ui/services-context.ts';
 import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { formatProgress, ProgressBar } from './progress-bar.tsx';
 import { formatVersionDates } from './version-row.tsx';

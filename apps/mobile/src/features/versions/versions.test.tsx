@@ -56,6 +56,15 @@ describe('Version Detail', () => {
     expect(screen.getByText('Adds widgets')).toBeOnTheScreen();
   });
 
+  test('the inline add row adds an issue to the to-do list', async () => {
+    await openVersionWithIssues(0);
+
+    await enterText('Add a to-do', 'Update the icon');
+    await pressButton('Add to-do');
+
+    expect(await findButton('Update the icon')).toBeOnTheScreen();
+  });
+
   test('a long to-do list continues on its own screen', async () => {
     await openVersionWithIssues(26);
 
