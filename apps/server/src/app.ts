@@ -4,12 +4,14 @@ import { WATERMARK_HEADER } from '@tracker/domain';
 import Fastify, { type FastifyServerOptions, LogController } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 
+import { registerAccountRoutes } from './auth/account-routes.ts';
 import { registerAuthRoutes } from './auth/auth-routes.ts';
 import { createRequestAuthenticator } from './auth/authenticate-request.ts';
 import { createTokenCodec } from './auth/token-codec.ts';
 import type { App, AppDependencies } from './dependencies.ts';
 import { registerHealthRoute } from './health-route.ts';
 import { sendErrorResponse } from './http-error.ts';
+import { registerOpenApiRoute } from './openapi.ts';
 import { registerPullRoute } from './sync/pull-route.ts';
 import { registerPushRoute } from './sync/push-route.ts';
 import { loadRecordTables } from './sync/record-tables.ts';
@@ -42,14 +44,20 @@ export async function buildApp(
     if (!app.server.listening) app.server.closeIdleConnections();
   });
   await app.register(helmet);
-  await app.register(cors, { origin: config.corsOrigins, exposedHeaders: ['Date', 'Retry-After', WATERMARK_HEADER] });
+  await app.register(cors, {
+    origin: config.corsOrigins,
+    methods: ['GET', 'POST', 'DELETE'],
+    exposedHeaders: ['Date', 'Retry-After', WATERMARK_HEADER],
+  });
 
   const tokenCodec = await createTokenCodec(config.tokenSigningKey, clock);
   const authenticateRequest = createRequestAuthenticator(dependencies, tokenCodec);
   const syncDependencies = { database, clock, authenticateRequest, tables: await loadRecordTables(database) };
 
+  await registerOpenApiRoute(app);
   registerHealthRoute(app, dependencies);
   registerAuthRoutes(app, { ...dependencies, tokenCodec });
+  registerAccountRoutes(app, { ...dependencies, authenticateRequest });
   registerPullRoute(app, syncDependencies);
   registerPushRoute(app, syncDependencies);
   return app;

@@ -11,6 +11,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { App, AppDependencies } from '../dependencies.ts';
 import { HttpError, redactError } from '../http-error.ts';
+import { assertAccountExists } from './accounts.ts';
 import { createChallenge, redeemChallenge } from './challenges.ts';
 import { computeHmac } from './email-hash.ts';
 import { createSession, revokeSession, rotateSession } from './sessions.ts';
@@ -63,8 +64,10 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies & { t
     async ({ body }) => {
       const claims = await tokenCodec.verifyToken(body.refreshToken, 'refresh');
       const nextClaims = claims && (await rotateSession(dependencies, claims));
-      if (!nextClaims) throw new HttpError(401, 'refreshToken is invalid or revoked');
-      return tokenCodec.signTokens(nextClaims);
+      if (nextClaims) return tokenCodec.signTokens(nextClaims);
+
+      if (claims) await assertAccountExists(database, claims.ownerId);
+      throw new HttpError(401, 'refreshToken is invalid or revoked');
     },
   );
 
@@ -73,7 +76,7 @@ export function registerAuthRoutes(app: App, dependencies: AppDependencies & { t
     { onRequest: limitRequestRate, schema: { body: refreshTokenBodySchema } },
     async ({ body }, reply) => {
       const claims = await tokenCodec.verifyToken(body.refreshToken, 'refresh');
-      if (claims) await revokeSession(dependencies, claims.sessionId);
+      if (claims) await revokeSession(dependencies, claims);
       return reply.code(204).send();
     },
   );

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 
 import type { AppDependencies } from '../dependencies.ts';
 import { HttpError } from '../http-error.ts';
+import { assertAccountExists } from './accounts.ts';
 import type { TokenCodec } from './token-codec.ts';
 
 declare module 'fastify' {
@@ -24,7 +25,7 @@ const COUNT_REQUEST_STATEMENT = `
     request_count = CASE WHEN counts.window_index = excluded.window_index THEN counts.request_count + 1 ELSE 1 END
   RETURNING request_count, (SELECT watermark FROM session)`;
 
-/** An `onRequest` hook that sets the session's properties on `request`, or answers 401 or 429. */
+/** An `onRequest` hook that sets the session's properties on `request`, or answers 401, 410 or 429. */
 export type RequestAuthenticator = (request: FastifyRequest) => Promise<void>;
 
 export function createRequestAuthenticator(
@@ -43,7 +44,10 @@ export function createRequestAuthenticator(
       values: [claims.sessionId, claims.ownerId, Math.floor(currentSeconds / RATE_WINDOW_SECONDS)],
     });
     const [session] = rows;
-    if (!session) throw new HttpError(401, 'session is revoked');
+    if (!session) {
+      await assertAccountExists(database, claims.ownerId);
+      throw new HttpError(401, 'session is revoked');
+    }
     if (session.request_count > MAX_REQUESTS_PER_WINDOW) {
       throw new HttpError(
         429,

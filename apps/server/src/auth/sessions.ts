@@ -1,5 +1,9 @@
+import type { AuthSession } from '@tracker/domain';
+
 import type { AppDependencies } from '../dependencies.ts';
 import type { SessionClaims } from './token-codec.ts';
+
+type SessionKey = Pick<SessionClaims, 'ownerId' | 'sessionId'>;
 
 /** Creates the account too, at its first sign-in. */
 export async function createSession(
@@ -22,9 +26,39 @@ export async function createSession(
   return { ownerId: owner.id, sessionId: session.id, generation: 0 };
 }
 
-export async function revokeSession({ database: { kysely } }: AppDependencies, sessionId: string): Promise<void> {
-  await kysely.deleteFrom('auth_sessions').where('id', '=', sessionId).execute();
+/** The current session first, then by last use. A device in use refreshes, and so counts as used, every 15 minutes. */
+export async function listSessions(
+  { database: { kysely }, clock }: AppDependencies,
+  { ownerId, sessionId }: SessionKey,
+): Promise<AuthSession[]> {
+  const rows = await kysely
+    .selectFrom('auth_sessions')
+    .select(['id', 'device_name', 'last_used_at'])
+    .where('owner_id', '=', ownerId)
+    .orderBy((expression) => expression('id', '=', sessionId), 'desc')
+    .orderBy('last_used_at', 'desc')
+    .execute();
+  return rows.map((row) => {
+    const isCurrent = row.id === sessionId;
+    const lastUsedAt = (isCurrent ? new Date(clock.getTime()) : row.last_used_at).toISOString();
+    return { id: row.id, deviceName: row.device_name, lastUsedAt, isCurrent };
+  });
+}
+
+/** Returns false when the owner has no such session. */
+export async function revokeSession(
+  { database: { kysely } }: AppDependencies,
+  { ownerId, sessionId }: SessionKey,
+): Promise<boolean> {
+  const { numDeletedRows } = await kysely
+    .deleteFrom('auth_sessions')
+    .where('id', '=', sessionId)
+    .where('owner_id', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  if (numDeletedRows === 0n) return false;
+
   await kysely.deleteFrom('session_request_counts').where('session_id', '=', sessionId).execute();
+  return true;
 }
 
 /**
@@ -43,6 +77,6 @@ export async function rotateSession(
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0n) return { ...claims, generation: claims.generation + 1 };
 
-  await revokeSession(dependencies, claims.sessionId);
+  await revokeSession(dependencies, claims);
   return null;
 }

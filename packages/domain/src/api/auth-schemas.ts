@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createShortTextSchema, emailAddressSchema } from '../records/index.ts';
+import { createShortTextSchema, emailAddressSchema, idSchema, timestampSchema } from '../records/index.ts';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -19,6 +19,16 @@ export const refreshTokenBodySchema = z.object({ refreshToken: z.string().max(20
 
 export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
 
+const authSessionSchema = z.object({
+  id: idSchema,
+  deviceName: z.string().nullable(),
+  lastUsedAt: timestampSchema,
+  isCurrent: z.boolean(),
+});
+
+export const authSessionsSchema = z.array(authSessionSchema);
+
+export type AuthSession = z.output<typeof authSessionSchema>;
 export type Challenge = z.output<typeof challengeSchema>;
 export type VerifyCodeBody = z.output<typeof verifyCodeBodySchema>;
 export type Tokens = z.output<typeof tokensSchema>;

@@ -48,6 +48,9 @@ export const pushRejectionSchema = z.object({ rejected: z.array(rejectionSchema)
 
 export const errorResponseSchema = z.object({ message: z.string() });
 
+/** The oldest server schema that accepts this app's records. Raise it with each migration that adds a field or a type. */
+export const REQUIRED_SCHEMA_VERSION = 1;
+
 export const healthSchema = z.object({ schemaVersion: z.int() });
 
 export type PullQuery = z.output<typeof pullQuerySchema>;
