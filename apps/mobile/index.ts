@@ -13,8 +13,9 @@ import { pickFiles, pickMedia } from './src/native/file-pickers.ts';
 import { fileStore } from './src/native/file-store.ts';
 import { viewFile } from './src/native/file-viewer.ts';
 import { playHaptic } from './src/native/haptics.ts';
+import { incomingShares$ } from './src/native/incoming-shares.ts';
 import { keychain } from './src/native/keychain.ts';
-import { openUrl } from './src/native/links.ts';
+import { incomingUrls$, openUrl } from './src/native/links.ts';
 import { composeEmail } from './src/native/mail-composer.ts';
 import { MediaThumbnail } from './src/native/media-thumbnail.tsx';
 import { ButtonMenu, RowMenu } from './src/native/menus.tsx';
@@ -44,6 +45,8 @@ const services: Services = {
   openUrl,
   shareFile,
   shareText,
+  incomingShares$,
+  incomingUrls$,
   clipboard,
   MediaThumbnail,
   ButtonMenu,

@@ -5,6 +5,7 @@ import { App } from '@tracker/mobile/app';
 import type { Services } from '@tracker/mobile/services';
 import { registerRootComponent } from 'expo';
 
+import { incomingShares$, incomingUrls$ } from './src/browser-capture.ts';
 import { MediaThumbnail, pickFiles, pickMedia, viewFile } from './src/browser-files.tsx';
 import { composeEmail } from './src/browser-mail.ts';
 import { shareFile, shareText } from './src/browser-sharing.ts';
@@ -39,6 +40,8 @@ const services: Services = {
   },
   shareFile,
   shareText,
+  incomingShares$,
+  incomingUrls$,
   clipboard: {
     getText: () => navigator.clipboard.readText().catch(() => ''),
     setText: (text) => navigator.clipboard.writeText(text),

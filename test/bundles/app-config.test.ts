@@ -4,6 +4,8 @@ import { globSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import { formatIssueLink } from '@tracker/domain';
+
 const ROOT_DIRECTORY = join(import.meta.dirname, '../..');
 
 const output = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
@@ -39,6 +41,23 @@ test('the Android app has only the permissions that it uses', () => {
 
 test("Android's cloud backup is off, since a restored token cannot be decrypted", () => {
   assert.equal(manifest.application[0].$['android:allowBackup'], 'false');
+});
+
+test('the Android app receives shares and links', () => {
+  const intentFilters = manifest.application[0].activity[0]['intent-filter'];
+  const actions = intentFilters.map(({ action }) => action[0].$['android:name'].split('.').at(-1));
+
+  assert.deepEqual([...new Set(actions)].sort(), ['MAIN', 'SEND', 'SEND_MULTIPLE', 'VIEW']);
+});
+
+test('the iOS app has the App Group that its share extension writes to', () => {
+  assert.deepEqual(ios.entitlements['com.apple.security.application-groups'], ['group.app.solotracker.mobile']);
+});
+
+test('the iOS app registers the scheme of issue links', () => {
+  const [scheme] = formatIssueLink('id').split(':');
+
+  assert.ok(ios.infoPlist.CFBundleURLTypes.some((urlType) => urlType.CFBundleURLSchemes.includes(scheme)));
 });
 
 const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));

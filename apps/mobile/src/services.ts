@@ -1,4 +1,4 @@
-import type { ClientServices, PickedFile } from '@tracker/client';
+import type { CaptureSources, ClientServices, PickedFile } from '@tracker/client';
 import type { EmailMessage } from '@tracker/domain';
 import type { ComponentType, ReactNode } from 'react';
 
@@ -60,7 +60,7 @@ export type ComposeResult = 'sent' | 'not_sent' | 'unknown' | 'unavailable';
 export type Haptic = 'selection' | 'success' | 'error';
 
 /** Everything that an entry point supplies to the app. */
-export interface Services extends ClientServices {
+export interface Services extends ClientServices, CaptureSources {
   /** Resolves with the chosen action's value, or null when cancelled. */
   showAlert<const Value>(options: AlertOptions<Value>): Promise<Value | null>;
   playHaptic(haptic: Haptic): void;

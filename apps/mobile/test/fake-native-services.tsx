@@ -1,5 +1,6 @@
-import type { PickedFile } from '@tracker/client';
+import type { IncomingShare, PickedFile } from '@tracker/client';
 import { Image, Platform } from 'react-native';
+import { Subject } from 'rxjs';
 
 import type { ComposeResult, MediaThumbnailProps } from '../src/services.ts';
 
@@ -18,6 +19,8 @@ export function createFakeNativeServices() {
     openUrl: jest.fn(async () => true),
     shareFile: jest.fn<Promise<void>, [uri: string, mimeType: string]>().mockResolvedValue(),
     shareText: jest.fn<Promise<void>, [text: string]>().mockResolvedValue(),
+    incomingShares$: new Subject<IncomingShare>(),
+    incomingUrls$: new Subject<string>(),
     clipboard: {
       getText: async () => clipboardText,
       setText: async (text: string) => void (clipboardText = text),

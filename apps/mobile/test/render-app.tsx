@@ -8,6 +8,7 @@ import { App } from '../src/app.tsx';
 import type { AlertOptions, Services } from '../src/services.ts';
 import { createFakeNativeServices } from './fake-native-services.tsx';
 import { FakeAlertHost, FakeButtonMenu, FakeDatePicker, FakeRowMenu, type OpenAlert } from './fake-native-ui.tsx';
+import { trackOpenDatabases } from './tracked-sqlite-driver.ts';
 
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
@@ -25,8 +26,10 @@ export function createTestDevice(server = new FakeServer()) {
     });
   }
 
+  const clientServices = createTestClientServices(server);
   const services = {
-    ...createTestClientServices(server),
+    ...clientServices,
+    sqlite: trackOpenDatabases(clientServices.sqlite),
     ...createFakeNativeServices(),
     showAlert,
     playHaptic: jest.fn(),
@@ -46,6 +49,13 @@ export async function launchApp(device = createTestDevice()) {
     </View>,
   );
   return device;
+}
+
+/** Ends the app as a killed process does, with no chance to write on exit, and starts it again. */
+export async function relaunchApp(device: TestDevice) {
+  await device.services.sqlite.closeDatabases();
+  await screen.unmount();
+  await launchApp(device);
 }
 
 /** Signs `device` in without the UI, runs `writeRecords` between two syncs, and closes its database again. */

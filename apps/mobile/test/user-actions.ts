@@ -26,7 +26,7 @@ export async function pressButton(name: string | RegExp) {
 }
 
 export async function openTab(title: string) {
-  await fireEvent.press(await screen.findByLabelText(`${title} tab`));
+  await fireEvent.press(await screen.findByLabelText(createLabelPattern(`${title} tab`)));
 }
 
 export async function enterText(label: string, text: string) {
@@ -83,7 +83,11 @@ export async function openVersion(projectName: string, label: string) {
 }
 
 export async function toggleCheckbox(name: string) {
-  await pressElement(await screen.findByRole('checkbox', { name }));
+  await pressElement(await screen.findByRole('checkbox', { name: createLabelPattern(name) }));
+}
+
+export async function pressLink(name: string) {
+  await fireEvent.press(await screen.findByRole('link', { name }));
 }
 
 /** Presses Save, and waits until the editor has closed. */

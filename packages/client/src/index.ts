@@ -2,6 +2,7 @@ export * from './attachments/index.ts';
 export * from './auth/index.ts';
 export * from './backup/index.ts';
 export * from './builds/index.ts';
+export * from './capture/index.ts';
 export * from './client-services.ts';
 export * from './deliverables/index.ts';
 export * from './dependencies/index.ts';

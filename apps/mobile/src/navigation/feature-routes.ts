@@ -5,6 +5,7 @@ import { dependencyRoutes } from '../features/dependencies/routes.ts';
 import { environmentRoutes } from '../features/environments/routes.ts';
 import { issueRoutes } from '../features/issues/routes.ts';
 import { journalRoutes } from '../features/journal/routes.ts';
+import { noteRoutes } from '../features/notes/routes.ts';
 import { projectRoutes } from '../features/projects/routes.ts';
 import { reporterRoutes } from '../features/reporters/routes.ts';
 import { searchRoutes } from '../features/search/routes.ts';
@@ -24,6 +25,7 @@ export const FEATURE_ROUTES: FeatureRoutes[] = [
   environmentRoutes,
   issueRoutes,
   journalRoutes,
+  noteRoutes,
   projectRoutes,
   searchRoutes,
   settingsRoutes,

@@ -1,11 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { type NavigatorScreenParams, type ParamListBase, useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Feature } from '@tracker/domain';
 import type { ComponentType } from 'react';
 
 /** Each feature's `routes.ts` adds its routes to this interface. Parameters hold ids, never records. */
 export interface RouteParameters {
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<ParamListBase> | undefined;
 }
 
 export type RouteName = keyof RouteParameters;

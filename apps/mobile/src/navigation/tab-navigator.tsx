@@ -9,6 +9,9 @@ import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useFeature } from '../data/settings-context.ts';
+import { useCaptureNavigation } from '../features/capture/use-capture-navigation.ts';
+import { useSyncBadge } from '../features/sync/use-sync-badge.ts';
+import { formatCount } from '../ui/format.ts';
 import type { IconSource } from '../ui/icon.tsx';
 import { useColors } from '../ui/theme.ts';
 import type { RouteName } from './route-types.ts';
@@ -43,10 +46,13 @@ function TabStack({ rootName }: { rootName: RouteName }): ReactNode {
   );
 }
 
-function createTabOptions(title: string, TabIcon: IconSource): BottomTabNavigationOptions {
+function createTabOptions(title: string, TabIcon: IconSource, badgeCount?: number): BottomTabNavigationOptions {
   return {
     title,
-    tabBarAccessibilityLabel: `${title} tab`,
+    tabBarBadge: badgeCount,
+    tabBarAccessibilityLabel: badgeCount
+      ? `${title} tab, ${formatCount(badgeCount, 'item')} to review`
+      : `${title} tab`,
     tabBarIcon: ({ color }) => <TabIcon color={color} size={24} />,
   };
 }
@@ -55,11 +61,15 @@ export function TabNavigator(): ReactNode {
   const insets = useSafeAreaInsets();
   const colors = useColors();
   const hasJournal = useFeature('journal');
+  const syncBadgeCount = useSyncBadge();
+  useCaptureNavigation();
+
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.textSecondary,
+        tabBarBadgeStyle: { color: colors.onAccent },
         tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
         tabBarStyle: { backgroundColor: colors.surface, height: TAB_BAR_HEIGHT + insets.bottom },
       }}
@@ -75,7 +85,7 @@ export function TabNavigator(): ReactNode {
           {() => <TabStack rootName="Journal" />}
         </Tabs.Screen>
       )}
-      <Tabs.Screen name="SettingsTab" options={createTabOptions('Settings', SettingsIcon)}>
+      <Tabs.Screen name="SettingsTab" options={createTabOptions('Settings', SettingsIcon, syncBadgeCount)}>
         {() => <TabStack rootName="Settings" />}
       </Tabs.Screen>
     </Tabs.Navigator>

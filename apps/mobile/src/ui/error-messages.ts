@@ -6,6 +6,8 @@ export const VIOLATION_MESSAGES: Record<RuleViolation, string> = {
   record_not_found: 'This item has been deleted, possibly on another device.',
   version_label_duplicate: 'Label already used',
   build_number_duplicate: 'Build number already used',
+  duplicate_cycle: 'That issue is already a duplicate of this one',
+  version_project_mismatch: 'A version can only hold issues of its own project.',
   issue_kind_in_use: 'Some issues still have this kind. Give them another kind first.',
   issue_kind_last: 'You need at least one issue kind.',
 };

@@ -72,7 +72,8 @@ interface OptionSheetProps<Value> {
 
 interface ControlledOptionSheetProps<Value> extends OptionSheetProps<Value> {
   /** Null hides the search field. */
-  search: { value: string; onChange(value: string): void } | null;
+  search: { label?: string; value: string; onChange(value: string): void } | null;
+  emptyText?: string;
   onEndReached?(): void;
 }
 
@@ -82,6 +83,7 @@ export function ControlledOptionSheet<Value>({
   options,
   selectedValue,
   search,
+  emptyText = search?.value ? 'No matches' : 'Nothing to choose from',
   onEndReached,
   onSelect,
   onClose,
@@ -108,7 +110,7 @@ export function ControlledOptionSheet<Value>({
             <OptionRow option={item} isSelected={item.value === selectedValue} onPress={() => selectOption(item)} />
           </RowCell>
         )}
-        ListEmptyComponent={<EmptySection text={search?.value ? 'No matches' : 'Nothing to choose from'} />}
+        ListEmptyComponent={<EmptySection text={emptyText} />}
         onEndReached={onEndReached}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"

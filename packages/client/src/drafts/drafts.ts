@@ -12,7 +12,8 @@ interface StoredDraft {
   versionVector: AnyRecord['versionVector'];
 }
 
-export function getDraftKey(target: DraftTarget): string {
+/** The key in `local_values`. It ends in the id of the record or of its parent, so that a purge can find it. */
+function getDraftKey(target: DraftTarget): string {
   if ('id' in target) return `draft/${target.id}`;
   return target.parentId ? `draft/new-${target.kind}/${target.parentId}` : `draft/new-${target.kind}`;
 }

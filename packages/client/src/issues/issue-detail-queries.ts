@@ -10,6 +10,9 @@ export interface IssueDetail {
   project: Project | null;
   kind: IssueKind | null;
   version: Version | null;
+  affectedVersion: Version | null;
+  /** The issue that this one duplicates. */
+  original: Issue | null;
   reporter: Reporter | null;
   stageEnteredAt: string;
 }
@@ -27,11 +30,15 @@ export function observeIssueDetail(store: RecordStore, issueId: string): Observa
     async () => {
       const issue = await store.findRecord('issues', issueId);
       if (!issue) return null;
+      // A merge of concurrent edits can leave the link on an issue with another resolution.
+      const originalId = issue.resolution === 'duplicate' ? issue.duplicateOfIssueId : null;
       return {
         issue,
         project: await store.findRecord('projects', issue.projectId),
         kind: await store.findRecord('issue_kinds', issue.kindId),
         version: await store.findRecord('versions', issue.versionId),
+        affectedVersion: await store.findRecord('versions', issue.affectedVersionId),
+        original: await store.findRecord('issues', originalId),
         reporter: await store.findRecord('reporters', issue.reporterId),
         stageEnteredAt: await getStageEnteredAt(store, issue),
       };
@@ -44,4 +51,22 @@ export async function findIssueId(reader: RecordReader, projectId: string, numbe
     sql`SELECT id FROM issues WHERE project_id = ${projectId} AND number = ${number}`,
   );
   return issue?.id ?? null;
+}
+
+export type LinkedIssue = Pick<Issue, 'id' | 'number' | 'title'>;
+
+/** The issues of the project that were closed as duplicates of `issueId`. */
+export function observeDuplicates(
+  store: RecordStore,
+  projectId: string,
+  issueId: string,
+  limit: number,
+): Observable<LinkedIssue[]> {
+  return store.observeQuery(['issues'], () =>
+    store.executeSql<LinkedIssue>(sql`
+      SELECT id, number, title FROM issues
+      WHERE project_id = ${projectId} AND stage = 'closed' AND duplicate_of_issue_id = ${issueId}
+        AND resolution = 'duplicate'
+      ORDER BY id LIMIT ${limit}`),
+  );
 }

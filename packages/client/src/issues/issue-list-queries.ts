@@ -1,9 +1,10 @@
 import { type Issue, parseIssueNumber, PRIORITIES, type Stage, STAGES } from '@tracker/domain';
-import { type Observable, takeWhile } from 'rxjs';
+import { firstValueFrom, type Observable, takeWhile } from 'rxjs';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 import { buildRankExpression } from '../search/rank-expression.ts';
 import { buildSearchCondition } from '../search/search-entries.ts';
+import { createSqlList } from '../sqlite/sqlite-connection.ts';
 import type { RecordStore } from '../store/record-store.ts';
 
 /** An absent property does not filter. */
@@ -13,6 +14,7 @@ export interface IssueFilter {
   versionId?: string;
   kindId?: string;
   stage?: Stage;
+  label?: string;
   searchText?: string;
 }
 
@@ -36,13 +38,26 @@ const ORDER_BY_SORT = {
 
 export type IssueSort = keyof typeof ORDER_BY_SORT;
 
-function buildFilterCondition({ state, projectId, versionId, kindId, stage, searchText = '' }: IssueFilter): Sql {
+function buildFilterCondition({
+  state,
+  projectId,
+  versionId,
+  kindId,
+  stage,
+  label,
+  searchText = '',
+}: IssueFilter): Sql {
   const conditions = [buildSearchCondition('issues', searchText)];
   if (state) conditions.push(state === 'open' ? sql`stage <> 'closed'` : sql`stage = 'closed'`);
   if (projectId) conditions.push(sql`project_id = ${projectId}`);
   if (versionId) conditions.push(sql`version_id = ${versionId}`);
   if (kindId) conditions.push(sql`kind_id = ${kindId}`);
   if (stage) conditions.push(sql`stage = ${stage}`);
+  if (label) {
+    conditions.push(sql`row_id IN (
+      SELECT row_id FROM issues
+      WHERE labels <> '[]' AND EXISTS (SELECT 1 FROM json_each(labels) WHERE value = ${label} COLLATE NOCASE))`);
+  }
 
   const includesArchivedProjects = projectId || versionId || searchText.trim();
   if (!includesArchivedProjects) conditions.push(sql`project_id NOT IN (SELECT id FROM projects WHERE archived)`);
@@ -68,6 +83,21 @@ export function observeIssueList(
   return store.observeQuery(['issues', 'issue_notes', 'projects', 'issue_kinds'], () =>
     store.executeSql<IssueListItem>(query),
   );
+}
+
+/** Every issue that matches `filter`, for "Select all". */
+export function getMatchingIssues(store: RecordStore, filter: IssueFilter): Promise<IssueListItem[]> {
+  return firstValueFrom(observeIssueList(store, filter, 'updated', Number.MAX_SAFE_INTEGER));
+}
+
+/** Those of `stages` that at least one issue is in. */
+export function observeOccupiedStages(store: RecordStore, stages: Stage[]): Observable<Stage[]> {
+  return store.observeQuery(['issues'], async () => {
+    const rows = await store.executeSql<{ value: Stage }>(
+      sql`SELECT value FROM ${createSqlList(stages)} WHERE EXISTS (SELECT 1 FROM issues WHERE stage = value)`,
+    );
+    return rows.map((row) => row.value);
+  });
 }
 
 export function observeIssueCount(store: RecordStore, filter: IssueFilter): Observable<number> {

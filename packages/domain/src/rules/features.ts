@@ -1,6 +1,14 @@
 import type { Settings } from '../records/index.ts';
 
-export const FEATURES = ['versions', 'environments', 'dependencies', 'deliverables', 'attachments', 'journal'] as const;
+export const FEATURES = [
+  'versions',
+  'environments',
+  'dependencies',
+  'deliverables',
+  'attachments',
+  'labels',
+  'journal',
+] as const;
 
 export type Feature = (typeof FEATURES)[number];
 

@@ -1,7 +1,16 @@
-import { MAX_LONG_TEXT_LENGTH } from '@tracker/domain';
+import { longTextSchema, MAX_LONG_TEXT_LENGTH } from '@tracker/domain';
+import * as z from 'zod';
 
+import { useFeature } from '../../data/settings-context.ts';
 import { useServices } from '../../ui/services-context.ts';
 import { useAttachmentAlerts } from './use-attachment-alerts.ts';
+
+const unlimitedTextSchema = z.string().default('');
+
+/** The schema of an issue's long text. It has no length limit while a longer text can become an attachment. */
+export function useAttachableTextSchema(): typeof longTextSchema {
+  return useFeature('attachments') ? unlimitedTextSchema : longTextSchema;
+}
 
 /**
  * Returns a function for a text that exceeds its field's limit. It offers to attach the text as a file, runs

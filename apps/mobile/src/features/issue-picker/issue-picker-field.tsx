@@ -16,14 +16,23 @@ interface IssueSheetProps {
   title: string;
   projectId: string | undefined;
   selectedIssueId: string | null;
+  excludedIssueId: string | undefined;
   onSelect(issue: IssueListItem | null): void;
   onClose(): void;
 }
 
-function IssueSheet({ title, projectId, selectedIssueId, onSelect, onClose }: IssueSheetProps): ReactNode {
+function IssueSheet({
+  title,
+  projectId,
+  selectedIssueId,
+  excludedIssueId,
+  onSelect,
+  onClose,
+}: IssueSheetProps): ReactNode {
   const getStageName = useStageNames();
   const [searchText, setSearchText] = useState('');
-  const { items: issues = [], onEndReached } = usePagedQuery(observeIssueList, { projectId, searchText }, 'updated');
+  const { items = [], onEndReached } = usePagedQuery(observeIssueList, { projectId, searchText }, 'updated');
+  const issues = items.filter((issue) => issue.id !== excludedIssueId);
   const options = issues.map((issue) => ({
     value: issue.id,
     label: issue.title,
@@ -47,6 +56,7 @@ function IssueSheet({ title, projectId, selectedIssueId, onSelect, onClose }: Is
 interface IssuePickerFieldProps<Values extends FieldValues> extends FieldProps<Values> {
   /** Null offers the issues of every project. */
   projectId: string | null;
+  excludedIssueId?: string;
   onChange?(issue: IssueListItem | null): void;
 }
 
@@ -56,6 +66,7 @@ export function IssuePickerField<Values extends FieldValues>({
   name,
   label,
   projectId,
+  excludedIssueId,
   onChange,
 }: IssuePickerFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -80,6 +91,7 @@ export function IssuePickerField<Values extends FieldValues>({
           title={label}
           projectId={projectId ?? undefined}
           selectedIssueId={field.value}
+          excludedIssueId={excludedIssueId}
           onSelect={selectIssue}
           onClose={() => setIsOpen(false)}
         />

@@ -1,16 +1,21 @@
 import { observeIssueDetail, observeIssueTimeline } from '@tracker/client';
+import { formatIssueLink } from '@tracker/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
+import { toast } from 'sonner-native';
 
 import { useRefreshHandler } from '../../data/session-context.ts';
 import { useLiveQuery, usePagedQuery } from '../../data/use-live-query.ts';
 import type { ScreenProps } from '../../navigation/route-types.ts';
+import { Button } from '../../ui/button.tsx';
 import { RowCell } from '../../ui/card.tsx';
 import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
 import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { EmptySection, Section } from '../../ui/section.tsx';
+import { useServices } from '../../ui/services-context.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
 import { MissingRecord } from '../records/missing-record.tsx';
 import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-deletion.ts';
@@ -23,31 +28,46 @@ export function IssueDetailScreen({ navigation, route }: ScreenProps<'IssueDetai
   const timeline = usePagedQuery(observeIssueTimeline, issueId);
   const getDeletion = useRecordDeletion('issues');
   const refreshRecords = useRefreshHandler();
+  const { clipboard } = useServices();
   useCloseOnDeletion(issueId);
+
+  function openNewNote(): void {
+    navigation.navigate('NoteEdit', { issueId });
+  }
+
+  async function copyLink(): Promise<void> {
+    await clipboard.setText(formatIssueLink(issueId));
+    toast('Link copied');
+  }
 
   if (detail === undefined) return <LoadingState />;
   if (detail === null) return <MissingRecord type="issues" />;
   return (
     <>
       <ScreenHeader title="">
+        <IconButton icon={StickyNote} label="New note" onPress={openNewNote} />
         <IconButton icon={Pencil} label="Edit issue" onPress={() => navigation.navigate('IssueEdit', { issueId })} />
-        <MenuButton icon={Ellipsis} label="Issue actions" items={[getDeletion(issueId, detail.issue.title).action]} />
+        <MenuButton
+          icon={Ellipsis}
+          label="Issue actions"
+          items={[{ label: 'Copy link', onSelect: copyLink }, getDeletion(issueId, detail.issue.title).action]}
+        />
       </ScreenHeader>
       <ListScreen
         {...timeline}
         getKey={(entry) => entry.id}
         renderItem={(entry, position) => (
           <RowCell {...position}>
-            <TimelineRow entry={entry} />
+            <TimelineRow entry={entry} projectId={detail.issue.projectId} />
           </RowCell>
         )}
         header={
           <>
             <IssueOverview {...detail} />
-            <Section title="History" />
+            <Section title="History" action={<Button label="Add note" variant="plain" onPress={openNewNote} />} />
           </>
         }
-        emptyState={<EmptySection text="Stage changes and e-mails will appear here." />}
+        emptyState={<EmptySection text="Notes, stage changes and e-mails will appear here." />}
         onRefresh={refreshRecords}
       />
     </>

@@ -1,11 +1,12 @@
-import { type IssueFilter, observeIssueKinds, observeVersionChoices } from '@tracker/client';
-import { type Stage, STAGES } from '@tracker/domain';
+import { type IssueFilter, observeIssueKinds, observeOccupiedStages, observeVersionChoices } from '@tracker/client';
+import { getVisibleStages, type Stage } from '@tracker/domain';
 import type { ReactNode } from 'react';
 
-import { useFeature } from '../../data/settings-context.ts';
+import { useFeature, useSettings } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import type { Option } from '../../ui/option-sheet.tsx';
 import { FilterPill, PillBar } from '../../ui/pill.tsx';
+import { LabelFilterPill } from '../labels/label-filter-pill.tsx';
 import { useProjectOptions } from '../projects/use-project-options.ts';
 import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
 import { getKindIcon } from './issue-styles.ts';
@@ -27,6 +28,10 @@ export function IssueFilterBar({
   onChange(changes: IssueFilter): void;
 }): ReactNode {
   const hasVersions = useFeature('versions');
+  const hasLabels = useFeature('labels');
+  const settings = useSettings();
+  const occupiedStages = useLiveQuery(observeOccupiedStages, settings.hiddenStages) ?? [];
+  const stages = getVisibleStages(settings, filter.stage ? [...occupiedStages, filter.stage] : occupiedStages);
   const getStageName = useStageNames();
   const projectOptions = useProjectOptions(filter.projectId);
   const kinds = useLiveQuery(observeIssueKinds) ?? [];
@@ -68,7 +73,7 @@ export function IssueFilterBar({
       <FilterPill
         title="Stage"
         anyLabel="All stages"
-        options={STAGES.map((stage) => ({ value: stage, label: getStageName(stage), icon: STAGE_STYLES[stage].icon }))}
+        options={stages.map((stage) => ({ value: stage, label: getStageName(stage), icon: STAGE_STYLES[stage].icon }))}
         value={filter.stage}
         onChange={changeStage}
       />
@@ -81,6 +86,7 @@ export function IssueFilterBar({
           onChange={(versionId) => onChange({ versionId })}
         />
       )}
+      {hasLabels && <LabelFilterPill value={filter.label} onChange={(label) => onChange({ label })} />}
     </PillBar>
   );
 }

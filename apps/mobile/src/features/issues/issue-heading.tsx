@@ -1,8 +1,10 @@
 import type { IssueDetail } from '@tracker/client';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Tag from 'lucide-react-native/icons/tag';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useFeature } from '../../data/settings-context.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
@@ -10,8 +12,9 @@ import { CHIP_RADIUS, TOUCH_TARGET_SIZE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { getKindIcon, PRIORITY_STYLES } from './issue-styles.ts';
 
-export function IssueHeading({ issue, project, kind, version }: IssueDetail): ReactNode {
+export function IssueHeading({ issue, project, kind, version, affectedVersion }: IssueDetail): ReactNode {
   const navigation = useAppNavigation();
+  const labels = useFeature('labels') ? issue.labels : [];
   return (
     <View style={styles.heading}>
       <View style={styles.reference}>
@@ -48,6 +51,16 @@ export function IssueHeading({ issue, project, kind, version }: IssueDetail): Re
           )}
         </ChipGroup>
       </View>
+      {(affectedVersion !== null || labels.length > 0) && (
+        <View style={styles.triageChips}>
+          <ChipGroup>
+            {affectedVersion && <Chip label={`Found in ${affectedVersion.label}`} color="amber" icon={Tag} />}
+            {labels.map((label) => (
+              <Chip key={label} label={label} color="teal" icon={Bookmark} />
+            ))}
+          </ChipGroup>
+        </View>
+      )}
     </View>
   );
 }
@@ -64,5 +77,6 @@ const styles = StyleSheet.create({
     borderRadius: CHIP_RADIUS,
   },
   number: { flexShrink: 0, paddingVertical: 12 },
+  triageChips: { marginTop: -4, marginBottom: 12 },
   chips: { minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
 });

@@ -1,34 +1,47 @@
-import type { IssueDetail } from '@tracker/client';
+import { type IssueDetail, updateIssue } from '@tracker/client';
 import { formatEmailSubject } from '@tracker/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
-import { AppText } from '../../ui/app-text.tsx';
 import { Card } from '../../ui/card.tsx';
 import { AttachmentsSection } from '../attachments/attachments-section.tsx';
+import { FixAvailability } from '../environments/fix-availability.tsx';
 import { LinkedJournalSection } from '../journal/linked-journal-section.tsx';
+import { Markdown } from '../markdown/markdown.tsx';
 import { IssueReporterCard } from '../reporters/issue-reporter-card.tsx';
 import { StageStepper } from '../stages/stage-stepper.tsx';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
+import { DuplicateLinks } from './duplicate-links.tsx';
 import { IssueHeading } from './issue-heading.tsx';
 
 /** The part of Issue Detail above the history. */
 export function IssueOverview(detail: IssueDetail): ReactNode {
-  const { issue, project, reporter, stageEnteredAt } = detail;
+  const { issue, project, original, reporter, stageEnteredAt } = detail;
+  const store = useStore();
   const hasAttachments = useFeature('attachments');
-  const version = useFeature('versions') ? detail.version : null;
+  const hasVersions = useFeature('versions');
+  const version = hasVersions ? detail.version : null;
   const emailSubject = project ? formatEmailSubject(project.name, version?.label ?? null, issue.title) : issue.title;
 
   return (
     <View style={styles.overview}>
-      <IssueHeading {...detail} version={version} />
+      <IssueHeading {...detail} version={version} affectedVersion={hasVersions ? detail.affectedVersion : null} />
       <StageStepper issue={issue} stageEnteredAt={stageEnteredAt} />
+      <DuplicateLinks issue={issue} original={original} />
+      <TextConflictNotice recordId={issue.id} />
       {issue.description !== '' && (
         <Card>
-          <AppText selectable>{issue.description}</AppText>
+          <Markdown
+            source={issue.description}
+            projectId={issue.projectId}
+            onChange={(description) => updateIssue(store, issue.id, { description })}
+          />
         </Card>
       )}
       {reporter && <IssueReporterCard issueId={issue.id} reporter={reporter} subject={emailSubject} />}
+      <FixAvailability issue={issue} />
       {hasAttachments && <AttachmentsSection issueId={issue.id} />}
       <LinkedJournalSection issueId={issue.id} />
     </View>

@@ -6,11 +6,14 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../data/settings-context.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
 import { ActionableRow, type RowAction } from '../../ui/actionable-row.tsx';
 import { AppText } from '../../ui/app-text.tsx';
+import { CheckboxIcon } from '../../ui/checkbox-row.tsx';
 import { joinDetails } from '../../ui/format.ts';
 import { Icon } from '../../ui/icon.tsx';
+import { Touchable } from '../../ui/touchable.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { StageChip } from '../stages/stage-chip.tsx';
 import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
@@ -22,7 +25,7 @@ function useIssueActions(issue: IssueListItem): RowAction[] {
   const getStageName = useStageNames();
   const getDeletion = useRecordDeletion('issues');
   const { moveToStage, reopenIssue } = useStageActions(issue);
-  const { nextStage } = getAdjacentStages(issue.stage);
+  const { nextStage } = getAdjacentStages(issue.stage, useSettings());
 
   return [
     nextStage
@@ -43,48 +46,77 @@ interface IssueRowProps {
   variant: 'list' | 'todo';
 }
 
-export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps): ReactNode {
-  const navigation = useAppNavigation();
+function formatDetails(issue: IssueListItem): string {
+  return joinDetails(`#${issue.number}`, issue.kindName);
+}
+
+function useRowLabel({ issue, variant }: IssueRowProps): string {
   const getStageName = useStageNames();
-  const actions = useIssueActions(issue);
+  const subtitle = [variant === 'list' && issue.projectName, formatDetails(issue)].filter(Boolean).join(' ');
+  return `${issue.title}, ${subtitle}, ${getStageName(issue.stage)}, ${PRIORITY_STYLES[issue.priority].label} priority`;
+}
+
+function IssueSummary({ issue, variant }: IssueRowProps): ReactNode {
   const priority = PRIORITY_STYLES[issue.priority];
   const projectName = variant === 'list' ? issue.projectName : null;
-  const details = joinDetails(`#${issue.number}`, issue.kindName);
-  const subtitle = projectName ? `${projectName} ${details}` : details;
+  return (
+    <View style={styles.content}>
+      <View style={styles.titleLine}>
+        <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
+          {issue.title}
+        </AppText>
+        {issue.priority !== 'normal' && <Icon source={priority.icon} color={priority.color} />}
+      </View>
+      <View style={styles.detailLine}>
+        {/* Separate texts, so that a long or right-to-left name neither hides nor reorders the number. */}
+        <View style={styles.subtitle}>
+          {projectName !== null && (
+            <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+              {projectName}
+            </AppText>
+          )}
+          <AppText variant="caption" color="textSecondary">
+            {formatDetails(issue)}
+          </AppText>
+        </View>
+        {variant === 'list' && <StageChip stage={issue.stage} />}
+      </View>
+    </View>
+  );
+}
 
+export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const label = useRowLabel({ issue, variant });
+  const actions = useIssueActions(issue);
   return (
     <ActionableRow
-      label={`${issue.title}, ${subtitle}, ${getStageName(issue.stage)}, ${priority.label} priority`}
+      label={label}
       actions={actions}
       onPress={() => navigation.navigate('IssueDetail', { issueId: issue.id })}
       style={styles.row}
     >
       <Icon source={getKindIcon(issue.kindId)} />
-      <View style={styles.content}>
-        <View style={styles.titleLine}>
-          <AppText variant="rowTitle" numberOfLines={3} style={styles.title}>
-            {issue.title}
-          </AppText>
-          {issue.priority !== 'normal' && <Icon source={priority.icon} color={priority.color} />}
-        </View>
-        <View style={styles.detailLine}>
-          {/* Separate texts, so that a long or right-to-left name neither hides nor reorders the number. */}
-          <View style={styles.subtitle}>
-            {projectName !== null && (
-              <AppText variant="caption" color="textSecondary" numberOfLines={1}>
-                {projectName}
-              </AppText>
-            )}
-            <AppText variant="caption" color="textSecondary">
-              {details}
-            </AppText>
-          </View>
-          {variant === 'list' && <StageChip stage={issue.stage} />}
-        </View>
-      </View>
+      <IssueSummary issue={issue} variant={variant} />
     </ActionableRow>
   );
 }, isEqual);
+
+interface SelectableIssueRowProps {
+  issue: IssueListItem;
+  isSelected: boolean;
+  onToggle(): void;
+}
+
+export function SelectableIssueRow({ issue, isSelected, onToggle }: SelectableIssueRowProps): ReactNode {
+  const label = useRowLabel({ issue, variant: 'list' });
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} label={label} onPress={onToggle} style={styles.row}>
+      <CheckboxIcon isChecked={isSelected} />
+      <IssueSummary issue={issue} variant="list" />
+    </Touchable>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },

@@ -1,4 +1,4 @@
-import { type Priority, type Resolution, SEED_KIND_IDS } from '@tracker/domain';
+import { PRIORITIES, type Priority, type Resolution, SEED_KIND_IDS } from '@tracker/domain';
 import Bug from 'lucide-react-native/icons/bug';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
@@ -17,6 +17,11 @@ export const PRIORITY_STYLES: Record<Priority, { label: string; color: ColorName
   high: { label: 'High', color: 'amber', icon: ChevronUp },
   critical: { label: 'Critical', color: 'danger', icon: ChevronsUp },
 };
+
+export const PRIORITY_OPTIONS = PRIORITIES.map((priority) => {
+  const { label, icon } = PRIORITY_STYLES[priority];
+  return { value: priority, label, icon };
+});
 
 export const RESOLUTION_LABELS: Record<Resolution, string> = {
   fixed: 'Fixed',

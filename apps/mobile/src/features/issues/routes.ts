@@ -9,8 +9,11 @@ declare module '../../navigation/route-types.ts' {
     Issues: undefined;
     ProjectIssues: { projectId: string };
     IssueDetail: { issueId: string };
-    /** `projectId` and `versionId` are the defaults of a new issue. Setting `reporterId` selects that reporter. */
-    IssueEdit: { issueId?: string; projectId?: string; versionId?: string; reporterId?: string };
+    /**
+     * `projectId` and `versionId` are the defaults of a new issue, and `captureId` names the share or link that
+     * prefills it. Setting `reporterId` selects that reporter.
+     */
+    IssueEdit: { issueId?: string; projectId?: string; versionId?: string; reporterId?: string; captureId?: string };
     IssueClose: { issueId: string };
   }
 }

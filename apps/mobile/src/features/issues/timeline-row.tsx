@@ -1,34 +1,102 @@
-import type { TimelineEntry } from '@tracker/client';
+import { setStageChangeNote, type TimelineEntry, updateIssueNote } from '@tracker/client';
+import type { IssueNote, StageChange } from '@tracker/domain';
 import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ReactNode } from 'react';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { formatTimestampDay } from '../../ui/format.ts';
+import { useStore } from '../../data/session-context.ts';
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { formatTimestamp, formatTimestampDay } from '../../ui/format.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useServices } from '../../ui/services-context.ts';
+import { Markdown } from '../markdown/markdown.tsx';
+import { getRecordTitle } from '../records/record-titles.ts';
+import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 
-export function TimelineRow({ entry }: { entry: TimelineEntry }): ReactNode {
+function EntryText({ recordId, ...markdownProps }: { recordId: string } & ComponentProps<typeof Markdown>): ReactNode {
+  return (
+    // Keyed, because FlashList recycles the cell for other entries, which must not start expanded.
+    <View key={recordId} style={styles.text}>
+      <TextConflictNotice recordId={recordId} />
+      <Markdown {...markdownProps} />
+    </View>
+  );
+}
+
+function NoteRow({ note, projectId }: { note: IssueNote; projectId: string }): ReactNode {
+  const store = useStore();
+  const navigation = useAppNavigation();
+  const { clock } = useServices();
+  const getDeletion = useRecordDeletion('issue_notes');
+  return (
+    <>
+      <ListRow
+        icon={StickyNote}
+        title="Note"
+        detail={formatTimestamp(note.createdAt, clock.getTime())}
+        onPress={() => navigation.navigate('NoteEdit', { issueId: note.issueId, noteId: note.id })}
+        actions={[getDeletion(note.id, getRecordTitle(note)).action]}
+      />
+      <EntryText
+        recordId={note.id}
+        source={note.body}
+        projectId={projectId}
+        onChange={(body) => updateIssueNote(store, note.id, body)}
+      />
+    </>
+  );
+}
+
+function StageChangeRow({ stageChange, projectId }: { stageChange: StageChange; projectId: string }): ReactNode {
+  const { id, from, to, at, note } = stageChange;
+  const store = useStore();
+  const navigation = useAppNavigation();
   const { clock } = useServices();
   const getStageName = useStageNames();
-  const day = formatTimestampDay(entry.type === 'email_logs' ? entry.sentAt : entry.at, clock.getTime());
-
-  if (entry.type === 'email_logs') {
-    const title = `E-mailed ${entry.reporterName ?? 'a deleted reporter'}`;
-    return <ListRow icon={Mail} title={title} subtitle={entry.subject} detail={day} />;
-  }
-  if (entry.from === entry.to && entry.note === 'renumbered') {
+  const day = formatTimestampDay(at, clock.getTime());
+  if (from === to && note === 'renumbered')
     return <ListRow icon={Hash} title="Renumbered" subtitle="Another device had used the same number." detail={day} />;
-  }
 
-  const isReopening = entry.from === 'closed' && entry.to === 'reported';
+  const isReopening = from === 'closed' && to === 'reported';
+  return (
+    <>
+      <ListRow
+        icon={isReopening ? RotateCcw : STAGE_STYLES[to].icon}
+        title={isReopening ? 'Reopened' : `Moved to ${getStageName(to)}`}
+        detail={day}
+        onPress={() => navigation.navigate('StageNoteEdit', { stageChangeId: id })}
+      />
+      {note !== null && (
+        <EntryText
+          recordId={id}
+          source={note}
+          projectId={projectId}
+          onChange={(text) => setStageChangeNote(store, id, text)}
+        />
+      )}
+    </>
+  );
+}
+
+export function TimelineRow({ entry, projectId }: { entry: TimelineEntry; projectId: string }): ReactNode {
+  const { clock } = useServices();
+  if (entry.type === 'issue_notes') return <NoteRow note={entry} projectId={projectId} />;
+  if (entry.type === 'stage_changes') return <StageChangeRow stageChange={entry} projectId={projectId} />;
   return (
     <ListRow
-      icon={isReopening ? RotateCcw : STAGE_STYLES[entry.to].icon}
-      title={isReopening ? 'Reopened' : `Moved to ${getStageName(entry.to)}`}
-      subtitle={entry.note ?? undefined}
-      detail={day}
+      icon={Mail}
+      title={`E-mailed ${entry.reporterName ?? 'a deleted reporter'}`}
+      subtitle={entry.subject}
+      detail={formatTimestampDay(entry.sentAt, clock.getTime())}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: { gap: 8, paddingStart: 48, paddingEnd: 16, paddingBottom: 16 },
+});

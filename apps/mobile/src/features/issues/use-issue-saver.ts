@@ -1,30 +1,38 @@
 import {
+  addFileAttachments,
   createIssue,
   createIssueWithTextAttachment,
+  type IssueChanges,
+  type NewIssueFields,
+  type PickedFile,
+  type TextFile,
   updateIssue,
   updateIssueWithTextAttachment,
 } from '@tracker/client';
-import { type Issue, issueFieldsSchema } from '@tracker/domain';
-import * as z from 'zod';
+import { type Issue, issueFieldsSchema, longTextSchema, parseLabels } from '@tracker/domain';
+import type * as z from 'zod';
 
 import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
 import { useServices } from '../../ui/services-context.ts';
-import { useLongTextOffer } from '../attachments/use-long-text-offer.ts';
+import { useAttachmentAlerts } from '../attachments/use-attachment-alerts.ts';
+import { useAttachableTextSchema, useLongTextOffer } from '../attachments/use-long-text-offer.ts';
+import { labelsTextSchema } from '../labels/labels-text-schema.ts';
 
-const issueFormSchema = issueFieldsSchema.pick({
-  projectId: true,
-  title: true,
-  kindId: true,
-  priority: true,
-  versionId: true,
-  reporterId: true,
-  description: true,
-});
+const issueFormSchema = issueFieldsSchema
+  .pick({
+    projectId: true,
+    title: true,
+    kindId: true,
+    priority: true,
+    versionId: true,
+    affectedVersionId: true,
+    reporterId: true,
+    description: true,
+  })
+  .extend({ labelsText: labelsTextSchema });
 
-const unlimitedDescriptionSchema = issueFormSchema.extend({ description: z.string().default('') });
-
-type IssueFormValues = z.output<typeof issueFormSchema>;
+export type IssueFormValues = z.output<typeof issueFormSchema>;
 
 interface IssueSaver {
   /** Accepts a description over the limit while `saveIssue` can offer to attach it. */
@@ -33,25 +41,48 @@ interface IssueSaver {
   saveIssue(values: IssueFormValues, changes: Partial<IssueFormValues>): Promise<unknown>;
 }
 
-/** `issue` is null for a new issue. */
-export function useIssueSaver(issue: Issue | null): IssueSaver {
+/** Returns null for a description within the length limit. */
+function createOverflowFile(description = ''): TextFile | null {
+  return longTextSchema.safeParse(description).success ? null : { fileName: 'Description.txt', text: description };
+}
+
+/** `issue` is null for a new issue, which gets `sharedFiles` as attachments. */
+export function useIssueSaver(issue: Issue | null, sharedFiles: PickedFile[]): IssueSaver {
   const store = useStore();
   const { fileStore } = useServices();
   const hasAttachments = useFeature('attachments');
   const offerAttachment = useLongTextOffer();
+  const { showFailures } = useAttachmentAlerts();
+
+  async function attachSharedFiles(issueId: string): Promise<void> {
+    if (hasAttachments) showFailures(await addFileAttachments(store, fileStore, issueId, sharedFiles));
+  }
+
+  async function saveNewIssue(fields: NewIssueFields): Promise<unknown> {
+    const file = createOverflowFile(fields.description);
+    if (!file) return attachSharedFiles((await createIssue(store, fields)).id);
+
+    return offerAttachment('Description', async () => {
+      const { issueId } = await createIssueWithTextAttachment(store, fileStore, { ...fields, description: '' }, file);
+      await attachSharedFiles(issueId);
+    });
+  }
+
+  function saveChanges(issueId: string, changes: IssueChanges): Promise<unknown> {
+    const file = createOverflowFile(changes.description);
+    if (!file) return updateIssue(store, issueId, changes);
+
+    return offerAttachment('Description', () =>
+      updateIssueWithTextAttachment(store, fileStore, issueId, { ...changes, description: undefined }, file),
+    );
+  }
 
   return {
-    schema: hasAttachments ? unlimitedDescriptionSchema : issueFormSchema,
-    saveIssue(values, changes) {
-      if (issueFormSchema.shape.description.safeParse(values.description).success)
-        return issue ? updateIssue(store, issue.id, changes) : createIssue(store, values);
-
-      const file = { fileName: 'Description.txt', text: values.description };
-      return offerAttachment('Description', () =>
-        issue
-          ? updateIssueWithTextAttachment(store, fileStore, issue.id, { ...changes, description: undefined }, file)
-          : createIssueWithTextAttachment(store, fileStore, { ...values, description: '' }, file),
-      );
+    schema: issueFormSchema.extend({ description: useAttachableTextSchema() }),
+    saveIssue({ labelsText, ...fields }, { labelsText: changedLabelsText, ...changes }) {
+      const labels = parseLabels(labelsText);
+      if (!issue) return saveNewIssue({ ...fields, labels });
+      return saveChanges(issue.id, changedLabelsText === undefined ? changes : { ...changes, labels });
     },
   };
 }

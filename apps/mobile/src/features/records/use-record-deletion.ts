@@ -1,4 +1,4 @@
-import { countDescendants, deleteRecord, type RecordStore } from '@tracker/client';
+import { countDescendants, deleteRecord, type RecordCounts, type RecordStore } from '@tracker/client';
 import type { RecordType } from '@tracker/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
@@ -28,29 +28,60 @@ export interface RecordDeletion {
   action: RowAction;
 }
 
+async function countAllDescendants(store: RecordStore, type: RecordType, ids: string[]): Promise<RecordCounts> {
+  const totals: RecordCounts = {};
+  for (const id of ids) {
+    const counts = Object.entries(await countDescendants(store, type, id)) as [RecordType, number][];
+    for (const [descendantType, count] of counts) totals[descendantType] = (totals[descendantType] ?? 0) + count;
+  }
+  return totals;
+}
+
+/** Every deletion that the user asks for runs through the returned function. It resolves with whether it deleted. */
+function useDeletionRunner(
+  type: RecordType,
+): (title: string, ids: string[], runCommand: () => Promise<void>) => Promise<boolean> {
+  const { store, localDeletions$ } = useSession();
+  const { showAlert } = useServices();
+  const runWrite = useWriteRunner();
+
+  return async (title, ids, runCommand) => {
+    const countsText = formatRecordCounts(await countAllDescendants(store, type, ids));
+    const isConfirmed = await showAlert({
+      title,
+      message: [countsText && `This also deletes ${countsText}.`, RETAINED_DATA_NOTES[type]].filter(Boolean).join(' '),
+      actions: [{ label: 'Delete', value: true, isDestructive: true }],
+      cancelLabel: 'Cancel',
+    });
+    if (!isConfirmed || !(await runWrite(runCommand))) return false;
+
+    for (const id of ids) localDeletions$.next(id);
+    return true;
+  };
+}
+
+/** Returns a function that asks once, deletes several records, and resolves with whether it did. */
+export function useBulkDeletion(
+  type: RecordType,
+  runDeleteCommand: (store: RecordStore, ids: string[]) => Promise<void>,
+): (ids: string[]) => Promise<boolean> {
+  const { store } = useSession();
+  const runDeletion = useDeletionRunner(type);
+  return (ids) =>
+    runDeletion(`Delete ${formatRecordCounts({ [type]: ids.length })}?`, ids, () => runDeleteCommand(store, ids));
+}
+
 /** Returns a function that describes the deletion of one record, which the user knows as `displayName`. */
 export function useRecordDeletion(
   type: RecordType,
   runDeleteCommand: DeleteCommand = (store, id) => deleteRecord(store, type, id),
 ): (id: string, displayName: string) => RecordDeletion {
-  const { store, localDeletions$ } = useSession();
-  const { showAlert } = useServices();
-  const runWrite = useWriteRunner();
+  const { store } = useSession();
+  const runDeletion = useDeletionRunner(type);
   const label = `Delete ${RECORD_NAMES[type].singular}`;
 
-  async function confirmDeletion(id: string, displayName: string): Promise<boolean> {
-    const countsText = formatRecordCounts(await countDescendants(store, type, id));
-    const isConfirmed = await showAlert({
-      title: `${label} “${displayName}”?`,
-      message: [countsText && `This also deletes ${countsText}.`, RETAINED_DATA_NOTES[type]].filter(Boolean).join(' '),
-      actions: [{ label: 'Delete', value: true, isDestructive: true }],
-      cancelLabel: 'Cancel',
-    });
-    if (!isConfirmed) return false;
-
-    const isDeleted = await runWrite(() => runDeleteCommand(store, id));
-    if (isDeleted) localDeletions$.next(id);
-    return isDeleted;
+  function confirmDeletion(id: string, displayName: string): Promise<boolean> {
+    return runDeletion(`${label} “${displayName}”?`, [id], () => runDeleteCommand(store, id));
   }
 
   return (id, displayName) => ({

@@ -1,6 +1,7 @@
 import { setFeatureEnabled } from '@tracker/client';
 import { type Feature, FEATURES, isFeatureEnabled } from '@tracker/domain';
 import Blocks from 'lucide-react-native/icons/blocks';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Package from 'lucide-react-native/icons/package';
 import Paperclip from 'lucide-react-native/icons/paperclip';
@@ -24,6 +25,7 @@ const FEATURE_ROWS: Record<Feature, { title: string; icon: IconSource }> = {
   dependencies: { title: 'Dependencies', icon: Blocks },
   deliverables: { title: 'Deliverables', icon: Package },
   attachments: { title: 'Attachments', icon: Paperclip },
+  labels: { title: 'Labels', icon: Bookmark },
   journal: { title: 'Journal', icon: NotebookPen },
 };
 

@@ -2,6 +2,7 @@ import { setAllowStageSkip } from '@tracker/client';
 import Shapes from 'lucide-react-native/icons/shapes';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Users from 'lucide-react-native/icons/users';
+import Workflow from 'lucide-react-native/icons/workflow';
 import type { ReactNode } from 'react';
 
 import { useStore } from '../../data/session-context.ts';
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <Section title="Issues">
         <RowGroup>
           <ListRow icon={Shapes} title="Issue kinds" onPress={() => navigation.navigate('IssueKinds')} />
+          <ListRow icon={Workflow} title="Stages" onPress={() => navigation.navigate('Stages')} />
           <ListRow icon={Users} title="Reporters" onPress={() => navigation.navigate('Reporters')} />
           <SwitchRow
             icon={SkipForward}

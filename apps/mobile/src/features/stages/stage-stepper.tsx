@@ -1,9 +1,10 @@
-import { getAdjacentStages, type Issue, type Stage, STAGES } from '@tracker/domain';
+import { getAdjacentStages, getVisibleStages, type Issue, type Stage, STAGES } from '@tracker/domain';
 import { formatDistance } from 'date-fns/formatDistance';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../data/settings-context.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
@@ -25,7 +26,6 @@ function useStepColors(stage: Stage, currentStage: Stage): { backgroundColor: st
 }
 
 function Step({ stage, currentStage, onPress }: { stage: Stage; currentStage: Stage; onPress(): void }): ReactNode {
-  const { surface } = useColors();
   const getStageName = useStageNames();
   const { backgroundColor, iconColor } = useStepColors(stage, currentStage);
   return (
@@ -34,7 +34,7 @@ function Step({ stage, currentStage, onPress }: { stage: Stage; currentStage: St
       aria-checked={stage === currentStage}
       label={getStageName(stage)}
       onPress={onPress}
-      style={[styles.step, { backgroundColor: surface }]}
+      style={styles.step}
     >
       <View style={[styles.circle, { backgroundColor }]}>
         <Icon source={STAGE_STYLES[stage].icon} color={iconColor} size={18} />
@@ -48,14 +48,18 @@ export function StageStepper({ issue, stageEnteredAt }: { issue: Issue; stageEnt
   const { clock } = useServices();
   const getStageName = useStageNames();
   const { moveToStage, reopenIssue } = useStageActions(issue);
-  const { previousStage, nextStage } = getAdjacentStages(issue.stage);
+  const settings = useSettings();
+  const stages = getVisibleStages(settings, [issue.stage]);
+  const { previousStage, nextStage } = getAdjacentStages(issue.stage, settings);
 
   return (
     <Card style={styles.card}>
       <View role="radiogroup" style={styles.steps}>
-        <View style={[styles.connector, { backgroundColor: colors.separator }]} />
-        {STAGES.map((stage) => (
-          <Step key={stage} stage={stage} currentStage={issue.stage} onPress={() => moveToStage(stage)} />
+        {stages.map((stage, index) => (
+          <Fragment key={stage}>
+            {index > 0 && <View style={[styles.connector, { backgroundColor: colors.separator }]} />}
+            <Step stage={stage} currentStage={issue.stage} onPress={() => moveToStage(stage)} />
+          </Fragment>
         ))}
       </View>
       <View style={styles.footer}>
@@ -103,8 +107,14 @@ export function StageStepper({ issue, stageEnteredAt }: { issue: Issue; stageEnt
 const styles = StyleSheet.create({
   // Six 48-point steps take the whole card width of a 320-point screen.
   card: { paddingHorizontal: 0, paddingTop: 8, gap: 8 },
-  steps: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-evenly' },
-  connector: { position: 'absolute', start: '12%', end: '12%', height: 2 },
+  steps: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    width: '94%',
+    minWidth: STAGES.length * TOUCH_TARGET_SIZE,
+  },
+  connector: { flex: 1, height: 2 },
   step: {
     width: TOUCH_TARGET_SIZE,
     height: TOUCH_TARGET_SIZE,

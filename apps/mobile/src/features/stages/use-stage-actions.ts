@@ -1,9 +1,10 @@
 import { changeIssueStage, reopenIssue, setAllowStageSkip } from '@tracker/client';
-import { findStageViolation, type Issue, type Stage } from '@tracker/domain';
+import { findStageViolation, type Issue, type Stage, type StageChange } from '@tracker/domain';
 
 import { useStore } from '../../data/session-context.ts';
 import { useSettings } from '../../data/settings-context.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
+import { showActionToast } from '../../ui/action-toast.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { useStageNames } from './stage-styles.ts';
@@ -33,8 +34,20 @@ export function useStageActions(issue: Pick<Issue, 'id' | 'stage'>): StageAction
     return isAccepted === true && runWrite(() => setAllowStageSkip(store, true));
   }
 
-  async function writeStage(write: () => Promise<void>): Promise<void> {
-    if (await runWrite(write)) playHaptic('success');
+  function offerNote({ id: stageChangeId, to }: StageChange): void {
+    showActionToast(`Now in ${getStageName(to)}`, {
+      toastId: 'stage-change',
+      label: 'Add a note',
+      onPress: () => navigation.push('StageNoteEdit', { stageChangeId }),
+    });
+  }
+
+  async function writeStage(write: () => Promise<StageChange | null>): Promise<void> {
+    await runWrite(async () => {
+      const stageChange = await write();
+      playHaptic('success');
+      if (stageChange) offerNote(stageChange);
+    });
   }
 
   return {

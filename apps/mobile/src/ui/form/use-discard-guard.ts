@@ -8,7 +8,7 @@ interface DiscardGuardOptions {
   hasChanges: boolean;
   /** Adds the choice "Keep draft". */
   onKeep?(): Promise<void>;
-  onDiscard(): Promise<void> | undefined;
+  onDiscard?(): Promise<void> | undefined;
 }
 
 const DISCARD_ACTION = { label: 'Discard', value: 'discard', isDestructive: true };
@@ -29,7 +29,7 @@ export function useDiscardGuard({ hasChanges, onKeep, onDiscard }: DiscardGuardO
     });
     if (choice === null) return false;
     if (choice === KEEP_ACTION.value && onKeep) return runWrite(onKeep);
-    await onDiscard();
+    await onDiscard?.();
     return true;
   }
 
