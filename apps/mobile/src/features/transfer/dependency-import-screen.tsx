@@ -57,7 +57,7 @@ export function DependencyImportScreen({ route }: ScreenProps<'DependencyImport'
   if (changes) return <DependencyChangeList projectId={projectId} changes={changes} />;
   return (
     <>
-      <ScreenHeader title="Import dependencies" />
+      <ScreenHeader title="Import" />
       {progressScreen ?? (
         <Screen>
           <Card>
