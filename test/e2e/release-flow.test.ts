@@ -51,6 +51,7 @@ test("a reporter's bug goes through the whole release flow", async ({ openPhone 
   await test.step('find the results on the issue', async () => {
     await expect(phone.getControl('button', '1, App Store')).toBeVisible();
     await phone.pressButton('Crash on launch');
+    await expect(phone.getText('Has the fix')).toBeVisible();
     await expect(phone.getText('E-mailed Ada')).toBeVisible();
   });
 });

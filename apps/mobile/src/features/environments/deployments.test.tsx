@@ -73,6 +73,30 @@ test('logging a build deployed as last time takes three taps', async () => {
   expect(await findButton('3, Production · App')).toBeOnTheScreen();
 });
 
+describe('a fixed issue', () => {
+  async function openFixedIssue(versionLabel: string, disabledFeature?: Feature) {
+    await openProject(disabledFeature);
+    await pressButton(versionLabel);
+    await pressButton('Crash on launch');
+    await findButton('Add journal entry');
+  }
+
+  test.each([
+    ['1.0', 'Has the fix'],
+    ['1.1', 'In part'],
+  ])('of version %s shows Production as "%s"', async (versionLabel, expectedStatus) => {
+    await openFixedIssue(versionLabel);
+
+    expect(await screen.findByText(expectedStatus)).toBeOnTheScreen();
+  });
+
+  test('shows no environments while they are off', async () => {
+    await openFixedIssue('1.0', 'environments');
+
+    expect(screen.queryByText('Where the fix is')).toBeNull();
+  });
+});
+
 test.each([
   ['versions', /History|deploy|1\.1/i],
   ['deliverables', /App|Server/],

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createJournalEntry, type RecordStore, setFeatureEnabled } from '@tracker/client';
 import { insertIssue, insertRecord, insertVersion } from '@tracker/client/test';
 
-import { renderApp } from '../../../test/render-app.tsx';
+import { relaunchApp, renderApp } from '../../../test/render-app.tsx';
 import {
   chooseOption,
   enterText,
@@ -197,6 +197,17 @@ describe('a draft', () => {
     await enterText('Entry', 'Half a thought');
     return device;
   }
+
+  test('survives a process that is killed in the background', async () => {
+    const device = await typeEntry();
+    await act(async () => device.services.isForeground$.next(false));
+
+    await relaunchApp(device);
+    await openTab('Journal');
+    await pressButton('New journal entry');
+
+    expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+  });
 
   test('survives Back', async () => {
     await typeEntry();
