@@ -65,7 +65,11 @@ export function App({ services }: { services: Services }): ReactNode {
                   <SessionLoader services={services} />
                 </CaptureQueueContext>
               </ErrorBoundary>
-              <Toaster position="bottom-center" offset={TOAST_OFFSET} />
+              <Toaster
+                position="bottom-center"
+                offset={TOAST_OFFSET}
+                toastOptions={{ style: { backgroundColor: colors.fill } }}
+              />
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -13,7 +13,8 @@ export function observeLabels(store: RecordStore, issueIds: string[] | null): Ob
     // Grouped by the whole array first, so that each distinct array is parsed once.
     const rows = await store.executeSql<{ label: string }>(sql`
       SELECT label.value AS label
-      FROM (SELECT labels, count(*) AS issue_count FROM ${source} GROUP BY labels), json_each(labels) AS label
+      FROM (SELECT labels, count(*) AS issue_count FROM ${source} WHERE labels <> '[]' GROUP BY labels),
+        json_each(labels) AS label
       GROUP BY label.value COLLATE NOCASE ORDER BY sum(issue_count) DESC, label.value COLLATE NOCASE`);
     return rows.map((row) => row.label);
   });

@@ -11,8 +11,9 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import { createSqlList, type SqlExecutor } from '../sqlite/sqlite-connection.ts';
 import { RecordReader } from '../store/record-reader.ts';
 
-// SQLite limits the depth of an expression, so further terms go through a slower subquery.
-const MAX_INLINE_TERM_COUNT = 20;
+// SQLite limits an expression's depth and a pattern's length, so other terms go through a slower subquery.
+const MAX_PATTERN_COUNT = 20;
+const MAX_PATTERN_LENGTH = 200;
 
 export interface SearchableRecord extends SearchableText {
   record: AnyRecord;
@@ -42,14 +43,14 @@ async function findIssuesOfNotes(executor: SqlExecutor, records: AnyRecord[]): P
 }
 
 /**
- * Stores the normalized text of records that were just written, with the title on the first line. SQLite cannot
+ * Stores the normalized text of records that were just written, as a title line and a body line. SQLite cannot
  * normalize Unicode itself. The text of a deleted record is empty.
  */
 export async function writeSearchEntries(transaction: SqlExecutor, records: AnyRecord[]): Promise<void> {
   const affectedRecords = [...records, ...(await findIssuesOfNotes(transaction, records))];
   const entries = (await loadSearchableTexts(transaction, affectedRecords)).map(({ record, title, body }) => [
     record.id,
-    record.deleted ? '' : normalizeSearchText(`${title}\n${body}`),
+    record.deleted ? '' : normalizeSearchText([title, body].map((text) => text.replaceAll('\n', ' ')).join('\n')),
   ]);
   if (entries.length === 0) return;
 
@@ -59,10 +60,26 @@ export async function writeSearchEntries(transaction: SqlExecutor, records: AnyR
     FROM json_each(${JSON.stringify(Object.fromEntries(entries))}) AS entry JOIN records ON records.id = entry.key`);
 }
 
+function selectPatternTerms(terms: string[]): string[] {
+  return terms.filter((term) => term.length <= MAX_PATTERN_LENGTH).slice(0, MAX_PATTERN_COUNT);
+}
+
+// GLOB skips ahead with `strcspn`, which makes it faster than `instr`. Brackets make a wildcard literal.
+function buildGlobPattern(term: string): string {
+  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
+}
+
+/** Returns a condition on `search_entries` that holds when `terms` occur before the line break, in the title. */
+export function buildTitleCondition(terms: string[]): Sql {
+  const conditions = selectPatternTerms(terms).map((term) => sql`text GLOB ${`${buildGlobPattern(term)}\n*`}`);
+  return join([sql`true`, ...conditions], ' AND ');
+}
+
 /** Returns a condition on `search_entries` that holds when `text` contains all of `terms`, which must not be empty. */
 export function buildTermsCondition(terms: string[]): Sql {
-  const conditions = terms.slice(0, MAX_INLINE_TERM_COUNT).map((term) => sql`instr(text, ${term})`);
-  const otherTerms = terms.slice(MAX_INLINE_TERM_COUNT);
+  const patternTerms = selectPatternTerms(terms);
+  const otherTerms = terms.filter((term) => !patternTerms.includes(term));
+  const conditions = patternTerms.map((term) => sql`text GLOB ${buildGlobPattern(term)}`);
   if (otherTerms.length > 0)
     conditions.push(sql`NOT EXISTS (SELECT 1 FROM ${createSqlList(otherTerms)} WHERE NOT instr(text, value))`);
   return join(conditions, ' AND ');

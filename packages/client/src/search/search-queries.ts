@@ -12,9 +12,12 @@ import sql, { empty, join, raw, type Sql } from 'sql-template-tag';
 import { getSettings } from '../settings/settings-queries.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { buildRankExpression } from './rank-expression.ts';
-import { buildTermsCondition, loadSearchableTexts, type SearchableRecord } from './search-entries.ts';
-
-const MAX_RANKED_TERM_COUNT = 5;
+import {
+  buildTermsCondition,
+  buildTitleCondition,
+  loadSearchableTexts,
+  type SearchableRecord,
+} from './search-entries.ts';
 
 export interface SearchResult extends SearchableRecord {
   projectName: string | null;
@@ -25,10 +28,7 @@ function buildRelevanceRank(query: string, terms: string[]): Sql {
   const issueNumber = parseIssueNumber(query);
   const numberCase =
     issueNumber === null ? empty : sql`WHEN type = 'issues' AND text GLOB ${`#${issueNumber} *`} THEN 0`;
-  const titleConditions = terms
-    .slice(0, MAX_RANKED_TERM_COUNT)
-    .map((term) => sql`instr(text, ${term}) < instr(text, char(10))`);
-  return sql`CASE ${numberCase} WHEN ${join(titleConditions, ' AND ')} THEN 1 ELSE 2 END`;
+  return sql`CASE ${numberCase} WHEN ${buildTitleCondition(terms)} THEN 1 ELSE 2 END`;
 }
 
 async function findMatchingRecords(
@@ -41,13 +41,14 @@ async function findMatchingRecords(
   const types = getEnabledSearchTypes(await getSettings(store)).filter((type) => !onlyType || type === onlyType);
   if (terms.length === 0 || types.length === 0) return [];
 
+  // With `matches` newest first, the sorter rejects most rows at once. `LIMIT -1` stops SQLite dropping that order.
   return store.selectRecords(sql`
-    WITH page AS (
+    WITH matches AS (
       SELECT row_id, ${buildRelevanceRank(query, terms)} AS relevance_rank,
         ${raw(buildRankExpression('type', SEARCHABLE_TYPES))} AS type_rank
       FROM search_entries WHERE type IN (${join(types)}) AND ${buildTermsCondition(terms)}
-      ORDER BY relevance_rank, type_rank, row_id DESC LIMIT ${limit}
-    )
+      ORDER BY row_id DESC LIMIT -1
+    ), page AS (SELECT * FROM matches ORDER BY relevance_rank, type_rank, row_id DESC LIMIT ${limit})
     SELECT document FROM page CROSS JOIN records USING (row_id) ORDER BY relevance_rank, type_rank, row_id DESC`);
 }
 

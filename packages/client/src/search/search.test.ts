@@ -21,7 +21,7 @@ async function searchIds(store, query) {
   return results.map(({ record }) => record.id);
 }
 
-const FRAGMENTS = [...'aAéeßs同步ハバ😀"\'%_*\\[(+#1 \n\0', '\u0301', '\uD83D', 'ﾊﾞ', 'Ａ', ' OR ', '--'];
+const FRAGMENTS = [...'aAéeßs同步ハバ😀"\'%_*?]^\\[(+#1 \n\0', '\u0301', '\uD83D', 'ﾊﾞ', 'Ａ', ' OR ', '--'];
 
 function generateText(maxLength: number) {
   return fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength, size: 'max' });
