@@ -6,6 +6,7 @@ import { buildRankExpression } from '../search/rank-expression.ts';
 import { buildSearchCondition } from '../search/search-entries.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { buildLabelCondition } from './label-queries.ts';
 
 /** An absent property does not filter. */
 export interface IssueFilter {
@@ -53,11 +54,7 @@ function buildFilterCondition({
   if (versionId) conditions.push(sql`version_id = ${versionId}`);
   if (kindId) conditions.push(sql`kind_id = ${kindId}`);
   if (stage) conditions.push(sql`stage = ${stage}`);
-  if (label) {
-    conditions.push(sql`row_id IN (
-      SELECT row_id FROM issues
-      WHERE labels <> '[]' AND EXISTS (SELECT 1 FROM json_each(labels) WHERE value = ${label} COLLATE NOCASE))`);
-  }
+  if (label) conditions.push(buildLabelCondition(label));
 
   const includesArchivedProjects = projectId || versionId || searchText.trim();
   if (!includesArchivedProjects) conditions.push(sql`project_id NOT IN (SELECT id FROM projects WHERE archived)`);

@@ -1,21 +1,33 @@
 import type { Observable } from 'rxjs';
-import sql, { type Sql } from 'sql-template-tag';
+import sql, { empty, raw, type Sql } from 'sql-template-tag';
 
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
+import { getFieldExpression } from '../store/database-schema.ts';
 import type { RecordStore } from '../store/record-store.ts';
+
+const LABELS = raw(getFieldExpression('labels'));
+
+// Reads the table, because SQLite does not match a partial index on the expression through the `issues` view.
+const LABELED_ISSUES = sql`records WHERE type = 'issues' AND deleted = 0 AND ${LABELS} <> '[]'`;
+
+/** Returns a condition on `row_id` that holds for the issues that have `label`, in any ASCII case. */
+export function buildLabelCondition(label: string): Sql {
+  return sql`row_id IN (
+    SELECT row_id FROM ${LABELED_ISSUES}
+      AND EXISTS (SELECT 1 FROM json_each(${LABELS}) WHERE value = ${label} COLLATE NOCASE))`;
+}
 
 /** The labels of `issueIds`, or of all issues when that is null. Most used first. */
 export function observeLabels(store: RecordStore, issueIds: string[] | null): Observable<string[]> {
-  const source: Sql = issueIds
-    ? sql`${createSqlList(issueIds)} AS selected CROSS JOIN issues ON issues.id = selected.value`
-    : sql`issues`;
+  const idCondition = issueIds ? sql`AND id IN ${createSqlList(issueIds)}` : empty;
   return store.observeQuery(['issues'], async () => {
     // Grouped by the whole array first, so that each distinct array is parsed once.
     const rows = await store.executeSql<{ label: string }>(sql`
-      SELECT label.value AS label
-      FROM (SELECT labels, count(*) AS issue_count FROM ${source} WHERE labels <> '[]' GROUP BY labels),
-        json_each(labels) AS label
-      GROUP BY label.value COLLATE NOCASE ORDER BY sum(issue_count) DESC, label.value COLLATE NOCASE`);
+      WITH label_arrays AS (
+        SELECT ${LABELS} AS labels, count(*) AS issue_count FROM ${LABELED_ISSUES} ${idCondition} GROUP BY labels
+      )
+      SELECT value AS label FROM label_arrays, json_each(labels)
+      GROUP BY value COLLATE NOCASE ORDER BY sum(issue_count) DESC, value COLLATE NOCASE`);
     return rows.map((row) => row.label);
   });
 }

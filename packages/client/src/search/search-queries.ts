@@ -46,7 +46,7 @@ async function findMatchingRecords(
     WITH matches AS (
       SELECT row_id, ${buildRelevanceRank(query, terms)} AS relevance_rank,
         ${raw(buildRankExpression('type', SEARCHABLE_TYPES))} AS type_rank
-      FROM search_entries WHERE type IN (${join(types)}) AND ${buildTermsCondition(terms)}
+      FROM search_entries WHERE ${buildTermsCondition(terms)} AND type IN (${join(types)})
       ORDER BY row_id DESC LIMIT -1
     ), page AS (SELECT * FROM matches ORDER BY relevance_rank, type_rank, row_id DESC LIMIT ${limit})
     SELECT document FROM page CROSS JOIN records USING (row_id) ORDER BY relevance_rank, type_rank, row_id DESC`);

@@ -24,7 +24,7 @@ export function locateCheckboxes(source: string, tokens: Token[]): Map<Tokens.Li
   if (items.length === 0) return checkboxes;
 
   const annotatedSource = source.replace(CANDIDATE_PATTERN, (match, index: number) => `${match}offset=${index + 1} `);
-  const annotatedItems = findTaskItems(new MarkdownLexer().lex(annotatedSource));
+  const annotatedItems = findTaskItems(new MarkdownLexer().blockTokens(annotatedSource.replace(/\r\n?/g, '\n')));
   for (const [index, item] of items.entries()) {
     const offset = ANNOTATION_PATTERN.exec(annotatedItems[index]?.text ?? '')?.[1];
     if (offset) checkboxes.set(item, { offset: Number(offset), isChecked: item.checked === true });

@@ -1,7 +1,8 @@
 import { Lexer, type Token, Tokenizer } from 'marked';
 
-// Matching inline delimiters takes time that is quadratic in their count.
-const MAX_DELIMITER_COUNT = 300;
+// Lexing time grows with the count of inline delimiters, and within a paragraph with its square.
+const MAX_DELIMITERS_PER_PARAGRAPH = 300;
+const MAX_DELIMITERS_PER_TEXT = 10_000;
 const DELIMITER_PATTERN = /[*_~`[<#@\\]/g;
 
 /** Leaves HTML as text, and also a log line such as `[error]: timeout`, which would vanish as a link definition. */
@@ -11,16 +12,21 @@ class LiteralTokenizer extends Tokenizer {
   override def(): undefined {}
 }
 
-/** Lexes one text. A paragraph with more than `MAX_DELIMITER_COUNT` delimiters becomes one `literal` token. */
+/** Lexes one text. A paragraph that would exceed a delimiter limit becomes one `literal` token. */
 export class MarkdownLexer extends Lexer {
+  private remainingDelimiterCount = MAX_DELIMITERS_PER_TEXT;
+
   constructor() {
     super({ gfm: true, tokenizer: new LiteralTokenizer() });
   }
 
   override inlineTokens(source: string, tokens: Token[] = []): Token[] {
     const delimiterCount = source.match(DELIMITER_PATTERN)?.length ?? 0;
-    if (delimiterCount <= MAX_DELIMITER_COUNT) return super.inlineTokens(source, tokens);
-    tokens.push({ type: 'literal', raw: source });
-    return tokens;
+    if (delimiterCount > Math.min(MAX_DELIMITERS_PER_PARAGRAPH, this.remainingDelimiterCount)) {
+      tokens.push({ type: 'literal', raw: source });
+      return tokens;
+    }
+    this.remainingDelimiterCount -= delimiterCount;
+    return super.inlineTokens(source, tokens);
   }
 }

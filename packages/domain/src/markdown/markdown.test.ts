@@ -128,6 +128,10 @@ for (const unit of ['>', '> - ', '1. ', '*a ', '[a](', '#1 ']) {
   });
 }
 
+test('a paragraph after the first 10,000 delimiters of a text stays literal', () => {
+  assert.deepEqual(parseSpans(`${'*a*\n\n'.repeat(5000)}*end*`).at(-1), { text: '*end*' });
+});
+
 for (const [description, text, expected] of [
   ['keeps a short text whole', 'one\ntwo\n', 'one\ntwo\n'],
   ['stops after 60 lines', 'a\n'.repeat(100), 'a\n'.repeat(60).trimEnd()],
