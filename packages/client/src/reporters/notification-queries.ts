@@ -20,12 +20,13 @@ export interface ReporterNotification {
 }
 
 function findUnnotifiedIssues(reader: RecordReader, version: Version): Promise<ReportedIssue[]> {
-  // Recursive, because the original of a duplicate can later be closed as a duplicate itself. The unary `+` makes
-  // SQLite search by reporter, which reads fewer issues than a search by project.
+  // Recursive, because the original of a duplicate can later be closed as a duplicate itself. The condition on
+  // `+row_id` intersects two indexes, so that only the project's closed issues with a reporter are read.
   return reader.executeSql(sql`
     WITH RECURSIVE links (reported_id, original_id) AS (
       SELECT id, iif(resolution = 'duplicate', duplicate_of_issue_id, id) FROM issues
-      WHERE reporter_id IN (SELECT id FROM reporters) AND +project_id = ${version.projectId} AND stage = 'closed'
+      WHERE project_id = ${version.projectId} AND stage = 'closed'
+        AND +row_id IN (SELECT row_id FROM issues WHERE reporter_id IN (SELECT id FROM reporters))
       UNION
       SELECT reported_id, duplicate_of_issue_id FROM links CROSS JOIN issues ON id = original_id
       WHERE reported_id <> original_id AND resolution = 'duplicate'
