@@ -6,7 +6,7 @@ export * from './issues/issue-file.ts';
 export type { DateOrder } from './issues/parse-date.ts';
 export { ISSUE_COLUMNS, type IssueColumn } from './issues/presets.ts';
 export type { Table } from './issues/read-table.ts';
-export { getStatusMappings, type TableMapping } from './issues/table-mapping.ts';
+export { getStatusMappings, getUnmappedHeaders, type TableMapping } from './issues/table-mapping.ts';
 export { countUndoableIssues, undoLastImport } from './issues/undo-import.ts';
 export * from './manifests/dependency-changes.ts';
 export type { ManifestEntry } from './manifests/manifest-entry.ts';

@@ -1,4 +1,4 @@
-import { type ImportedIssue, type ImportTarget, type IssueFile } from '@tracker/client';
+import { getUnmappedHeaders, type ImportedIssue, type ImportTarget, type IssueFile } from '@tracker/client';
 import { projectFieldsSchema } from '@tracker/domain';
 import Columns from 'lucide-react-native/icons/columns-3';
 import { type ReactNode, useState } from 'react';
@@ -77,6 +77,7 @@ export function ImportPreview({ fileName, initialFile, onImport }: ImportPreview
     );
   }
 
+  const unmappedHeaders = file.format === 'table' ? getUnmappedHeaders(file.table, file.mapping) : [];
   const header = (
     <View style={styles.header}>
       <AppText role="heading" variant="headline">
@@ -95,6 +96,7 @@ export function ImportPreview({ fileName, initialFile, onImport }: ImportPreview
           <ListRow
             icon={Columns}
             title="Columns, statuses and dates"
+            subtitle={unmappedHeaders.length > 0 ? `Left out: ${unmappedHeaders.join(', ')}` : undefined}
             detail={file.mapping.productName ?? undefined}
             onPress={() => setIsMappingOpen(true)}
           />

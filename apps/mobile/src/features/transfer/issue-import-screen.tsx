@@ -71,11 +71,12 @@ export function IssueImportScreen({ navigation }: ScreenProps<'IssueImport'>): R
   const [projectId, setProjectId] = useState<string | null>(null);
 
   function pickFile(): void {
-    void runTask({ label: 'Reading the file…', failureTitle: "Couldn't read this file" }, async () => {
+    void runTask({ label: 'Reading the file…', failureTitle: "Couldn't read this file" }, async (options) => {
       const [file] = await pickFiles({ multiple: false });
       if (!file) return;
       const fileName = file.fileName ?? 'Issues';
-      setPicked({ fileName, file: readIssueFile(await readImportFile(fileStore, file), fileName) });
+      const bytes = await readImportFile(fileStore, file);
+      setPicked({ fileName, file: await readIssueFile(bytes, fileName, options) });
     });
   }
 

@@ -31,6 +31,12 @@ describe('issue import', () => {
     expect(await screen.findByText('Row 3: no title')).toBeOnTheScreen();
   });
 
+  test('the preview names the columns that are left out', async () => {
+    await chooseIssueFile('Title,Steps,Device\nCrash,Open the app,Pixel\n');
+
+    expect(await screen.findByText('Left out: Steps, Device')).toBeOnTheScreen();
+  });
+
   test.each([
     ['A new project', 'Backlog'],
     ['Tidepool', 'Tidepool'],

@@ -2,6 +2,7 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   emailAddressSchema,
+  MAX_LABEL_LENGTH as MAX_VERSION_LABEL_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   type NewFields,
   type Priority,
@@ -14,7 +15,6 @@ import { findPriority, findSeedKindId } from './presets.ts';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_KIND_NAME_LENGTH = 30;
-const MAX_VERSION_LABEL_LENGTH = 30;
 const MAX_REPORTER_NAME_LENGTH = 80;
 const MAX_LABEL_LENGTH = 50;
 const MAX_LABEL_COUNT = 100;

@@ -83,7 +83,7 @@ for (const [code, fileName, content] of [
 }
 
 test("the user's mapping replaces the automatic one", async () => {
-  const file = readIssueFile(Buffer.from('Résumé,État,Création\nPlantage,Recette,01/02/2026\n'), 'jira.csv');
+  const file = await readIssueFile(Buffer.from('Résumé,État,Création\nPlantage,Recette,01/02/2026\n'), 'jira.csv');
   const mapping = {
     productName: null,
     columns: ['title', 'status', 'createdAt'],

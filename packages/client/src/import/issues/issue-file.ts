@@ -1,6 +1,7 @@
 import { ImportError } from '../import-error.ts';
 import { readText } from '../read-text.ts';
-import { createProgressReporter, type TaskOptions } from '../task-progress.ts';
+import type { TaskOptions } from '../task-progress.ts';
+import { runSteps, runStepsSync, type TaskSteps } from '../task-steps.ts';
 import { readGithubIssue, readGithubItems } from './github-issues.ts';
 import {
   convertSourceIssue,
@@ -25,16 +26,16 @@ export interface ParsedIssues {
   skippedRows: SkippedRow[];
 }
 
-/** Reads the file's structure. A table comes with its automatic mapping, which the caller may change. */
-export function readIssueFile(bytes: Uint8Array, fileName: string): IssueFile {
+function* readStructure(bytes: Uint8Array, fileName: string): TaskSteps<IssueFile> {
   if (/\.(xlsx?|ods|numbers|zip|pdf|xml|html?)$/i.test(fileName)) {
     throw new ImportError({ code: 'format_unsupported' }, `${fileName} is not a CSV, TSV or JSON file`);
   }
   const text = readText(bytes);
+  yield 0;
   if (/\.json$/i.test(fileName) || /^\s*(\{\s*"|\[\s*[[\]{])/.test(text))
     return { format: 'github', items: readGithubItems(text) };
 
-  const table = readTable(text);
+  const table = yield* readTable(text);
   return { format: 'table', table, mapping: getAutomaticMapping(table) };
 }
 
@@ -47,7 +48,7 @@ function* readSourceRows(file: IssueFile): Generator<[rowNumber: number, SourceI
   }
 }
 
-function* convertRows(file: IssueFile): Generator<ImportedIssue | SkippedRow> {
+function* convertRows(file: IssueFile): TaskSteps<ParsedIssues> {
   const occurrenceCounts = new Map<string, number>();
   const versionNamesByLabel = new Map<string, string>();
 
@@ -64,27 +65,30 @@ function* convertRows(file: IssueFile): Generator<ImportedIssue | SkippedRow> {
       : { ...issue, importKey: `${issue.importKey} ${occurrence}` };
   }
 
-  for (const [rowNumber, source] of readSourceRows(file))
-    yield 'reason' in source ? source : convertRow(rowNumber, source);
-}
-
-function partitionRows(rows: (ImportedIssue | SkippedRow)[]): ParsedIssues {
-  return { issues: rows.filter((row) => 'importKey' in row), skippedRows: rows.filter((row) => 'reason' in row) };
-}
-
-/** Converts the rows under the file's current mapping, without blocking the screen. */
-export async function convertIssueFile(file: IssueFile, options: TaskOptions = {}): Promise<ParsedIssues> {
-  const reportProgress = createProgressReporter(options);
   const rowCount = file.format === 'github' ? file.items.length : file.table.rows.length;
-  const rows: (ImportedIssue | SkippedRow)[] = [];
-  for (const row of convertRows(file)) {
-    rows.push(row);
-    await reportProgress(rows.length / rowCount);
+  const issues: ImportedIssue[] = [];
+  const skippedRows: SkippedRow[] = [];
+  for (const [rowNumber, source] of readSourceRows(file)) {
+    const row = 'reason' in source ? source : convertRow(rowNumber, source);
+    if ('reason' in row) skippedRows.push(row);
+    else issues.push(row);
+    yield (issues.length + skippedRows.length) / rowCount;
   }
-  return partitionRows(rows);
+  return { issues, skippedRows };
 }
 
-/** Reads and converts a file in one step, under the automatic mapping. Throws `ImportError`. */
+/** Reads the file's structure. A table comes with its automatic mapping, which the caller may change. */
+export function readIssueFile(bytes: Uint8Array, fileName: string, options: TaskOptions = {}): Promise<IssueFile> {
+  return runSteps(readStructure(bytes, fileName), options);
+}
+
+/** Converts the rows under the file's current mapping. */
+export function convertIssueFile(file: IssueFile, options: TaskOptions = {}): Promise<ParsedIssues> {
+  return runSteps(convertRows(file), options);
+}
+
+/** Reads and converts a file synchronously, under the automatic mapping. Throws `ImportError`. */
 export function parseIssueFile(bytes: Uint8Array, fileName: string): ParsedIssues {
-  return partitionRows([...convertRows(readIssueFile(bytes, fileName))]);
+  const file = runStepsSync(readStructure(bytes, fileName));
+  return runStepsSync(convertRows(file));
 }

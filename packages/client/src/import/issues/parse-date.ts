@@ -12,21 +12,28 @@ const MAX_DATE_LENGTH = 100;
 
 // Jira writes month names in the language of the user who exports.
 const MONTH_NAME_LOCALES = ['en', 'en-GB', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'sv', 'pl', 'ru'];
-let monthNumbersByName: Map<string, number> | undefined;
+const monthNamesByLocale = new Map<string, string[]>();
 
-function listMonthNames(): [string, number][] {
-  return MONTH_NAME_LOCALES.flatMap((locale) =>
-    (['short', 'long'] as const).flatMap((month) => {
-      const formatter = new Intl.DateTimeFormat(locale, { month });
-      return Array.from({ length: 12 }, (_, index): [string, number] => [
-        formatter
-          .format(new Date(2000, index, 15))
-          .toLowerCase()
-          .replace('.', ''),
-        index + 1,
-      ]);
-    }),
-  );
+/** Returns the twelve short names, then the twelve long ones. Cached, because creating a formatter is slow. */
+function getMonthNames(locale: string): string[] {
+  const cachedNames = monthNamesByLocale.get(locale);
+  if (cachedNames) return cachedNames;
+
+  const dates = Array.from({ length: 12 }, (_, monthIndex) => new Date(2000, monthIndex, 15));
+  const names = (['short', 'long'] as const).flatMap((month) => {
+    const formatter = new Intl.DateTimeFormat(locale, { month });
+    return dates.map((date) => formatter.format(date).toLowerCase().replace('.', ''));
+  });
+  monthNamesByLocale.set(locale, names);
+  return names;
+}
+
+function findMonthNumber(name: string): number | null {
+  for (const locale of MONTH_NAME_LOCALES) {
+    const index = getMonthNames(locale).indexOf(name);
+    if (index >= 0) return (index % 12) + 1;
+  }
+  return null;
 }
 
 /** Returns the date as `<year> <month> <day>`, or null when its parts cannot be told apart. */
@@ -41,8 +48,7 @@ function orderDateParts(dateText: string, dateOrder: DateOrder): string | null {
 
   if (!/^(\d\d){1,2}$/.test(year)) return null;
   if (/^\d/.test(month)) return `${year} ${month} ${day}`;
-  monthNumbersByName ??= new Map(listMonthNames());
-  const monthNumber = monthNumbersByName.get(month);
+  const monthNumber = findMonthNumber(month);
   return monthNumber ? `${year} ${monthNumber} ${day}` : null;
 }
 

@@ -2,12 +2,10 @@ import Papa from 'papaparse';
 
 import { ImportError } from '../import-error.ts';
 import { assertRowCount } from '../read-text.ts';
-import { findKnownColumn } from './presets.ts';
+import type { TaskSteps } from '../task-steps.ts';
+import { findHeader, isFilled } from './find-header.ts';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const HEADER_SEARCH_ROW_COUNT = 30;
-const HEADER_SEARCH_LENGTH = 100_000;
-const MAX_HEADER_LENGTH = 100;
+const CHUNK_LENGTH = 20_000;
 
 /** The apostrophe that an export puts before a cell, so that a spreadsheet does not run it as a formula. */
 const FORMULA_GUARD_PATTERN = /^'(?='*[=+\-@\t\n])/;
@@ -22,39 +20,35 @@ export interface Table {
   rows: TableRow[];
 }
 
-interface HeaderCandidate {
-  delimiter: string;
-  rowNumber: number;
-  knownCount: number;
-  filledCount: number;
-}
+/** Yields each row with the offset of its end in `text`. Parses one chunk at a time, so that the caller can pause. */
+function* parseRows(text: string, delimiter: string): Generator<TableRow & { endOffset: number }> {
+  let rowNumber = 0;
+  let chunkOffset = 0;
+  let chunkLength = CHUNK_LENGTH;
 
-/** A code fence, left over from copying the table out of Markdown, counts as empty. */
-function isFilled(cell: string): boolean {
-  return !/^(```\w*)?$/.test(cell.trim());
-}
+  while (chunkOffset < text.length) {
+    const results: Papa.ParseStepResult<string[]>[] = [];
+    const chunk = text.slice(chunkOffset, chunkOffset + chunkLength);
+    Papa.parse<string[]>(chunk, { delimiter, newline: '\n', step: (result) => results.push(result) });
+    const isLastChunk = chunkOffset + chunkLength >= text.length;
+    // A chunk may end inside its last row, so the next chunk starts with that row.
+    if (!isLastChunk) results.pop();
 
-/** The header is the first row with the most known column names, or without any, with the most cells. */
-function findHeader(text: string): HeaderCandidate {
-  const candidates = DELIMITERS.flatMap((delimiter) => {
-    const { data } = Papa.parse<string[]>(text.slice(0, HEADER_SEARCH_LENGTH), {
-      delimiter,
-      newline: '\n',
-      preview: HEADER_SEARCH_ROW_COUNT,
-    });
-    const filledCounts = data.map((cells) => cells.filter(isFilled).length);
-    return data.map((cells, index): HeaderCandidate => {
-      const filledCount = filledCounts[index] ?? 0;
-      const knownCount = cells.filter((cell) => cell.length < MAX_HEADER_LENGTH && findKnownColumn(cell)).length;
-      // Below unknown headers, a data row may hold one known name by chance, such as the kind "Task".
-      const isDataRow =
-        knownCount === 1 && filledCounts.slice(0, index).some((count) => count > 1 && count >= filledCount);
-      return { delimiter, rowNumber: index + 1, filledCount, knownCount: isDataRow ? 0 : knownCount };
-    });
-  });
-  return candidates.reduce((best, candidate) =>
-    (candidate.knownCount - best.knownCount || candidate.filledCount - best.filledCount) > 0 ? candidate : best,
-  );
+    for (const { data: cells, errors, meta } of results) {
+      rowNumber++;
+      if (errors.length > 0) {
+        throw new ImportError(
+          { code: 'quote_unbalanced', rowNumber },
+          `row ${rowNumber} has an unbalanced quote, or the file is truncated`,
+        );
+      }
+      yield { rowNumber, cells, endOffset: chunkOffset + meta.cursor };
+    }
+    if (isLastChunk) return;
+
+    chunkOffset += results.at(-1)?.meta.cursor ?? 0;
+    chunkLength = results.length > 0 ? CHUNK_LENGTH : 2 * chunkLength;
+  }
 }
 
 /** A program ends every row alike. A last row that is shorter and lacks its line ending was cut off. */
@@ -70,32 +64,20 @@ function assertLastRowComplete(text: string, { headers, rows }: Table): void {
 }
 
 /** Reads CSV or TSV. Rows above the header and empty rows are ignored. */
-export function readTable(text: string): Table {
+export function* readTable(text: string): TaskSteps<Table> {
   const header = findHeader(text);
   const table: Table = { headers: [], rows: [] };
-  let rowNumber = 0;
 
-  Papa.parse<string[]>(text, {
-    delimiter: header.delimiter,
-    newline: '\n',
-    // Fast mode splits the whole text first, which would delay refusing a file with too many rows.
-    fastMode: false,
-    step({ data: cells, errors }) {
-      rowNumber++;
-      if (errors.length > 0)
-        throw new ImportError(
-          { code: 'quote_unbalanced', rowNumber },
-          `row ${rowNumber} has an unbalanced quote, or the file is truncated`,
-        );
-      if (rowNumber === header.rowNumber) table.headers = cells.map((cell) => cell.trim());
-      if (rowNumber <= header.rowNumber || !cells.some(isFilled)) return;
-      // Exports that were joined end to end repeat their header.
-      if (table.headers.length > 1 && table.headers.every((name, index) => name === cells[index]?.trim())) return;
+  for (const { rowNumber, cells, endOffset } of parseRows(text, header.delimiter)) {
+    yield endOffset / text.length;
+    if (rowNumber === header.rowNumber) table.headers = cells.map((cell) => cell.trim());
+    if (rowNumber <= header.rowNumber || !cells.some(isFilled)) continue;
+    // Exports that were joined end to end repeat their header.
+    if (table.headers.length > 1 && table.headers.every((name, index) => name === cells[index]?.trim())) continue;
 
-      table.rows.push({ rowNumber, cells: cells.map((cell) => cell.replace(FORMULA_GUARD_PATTERN, '')) });
-      assertRowCount(table.rows.length);
-    },
-  });
+    table.rows.push({ rowNumber, cells: cells.map((cell) => cell.replace(FORMULA_GUARD_PATTERN, '')) });
+    assertRowCount(table.rows.length);
+  }
   assertLastRowComplete(text, table);
   return table;
 }

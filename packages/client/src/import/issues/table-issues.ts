@@ -59,6 +59,7 @@ export function createRowReader(table: Table, mapping: TableMapping): (row: Tabl
 
     const [versionName, ...otherVersionNames] = values.version ?? [];
     const [affectedVersionName] = values.affectedVersion ?? [];
+    const [kind = ''] = values.kind ?? [];
     const labels = (values.labels ?? []).flatMap((cell) => cell.split(/[,\n]/)).map((label) => label.trim());
     return {
       ...getStatus(values, mapping),
@@ -68,7 +69,8 @@ export function createRowReader(table: Table, mapping: TableMapping): (row: Tabl
       title: values.title?.join(' ') ?? '',
       description: values.description?.join('\n\n') ?? '',
       priority: values.priority?.[0] ?? '',
-      kind: values.kind?.[0] ?? '',
+      // GitLab gives every issue the type "Issue", and the kind in a label.
+      kind: kind.toLowerCase() === 'issue' ? '' : kind,
       // An issue has one version, so further ones are kept as labels.
       labels: [...labels.filter(Boolean), ...otherVersionNames],
       version: versionName ? { name: versionName } : null,

@@ -41,6 +41,11 @@ export function getAutomaticMapping({ headers }: Table): TableMapping {
   };
 }
 
+/** Returns the headers of the columns that `mapping` leaves out. */
+export function getUnmappedHeaders({ headers }: Table, { columns }: TableMapping): string[] {
+  return [...new Set(headers.filter((header, index) => header !== '' && !columns[index]))];
+}
+
 /** The non-empty cells of one row by column. Jira repeats a column for each label and comment. */
 export type RowValues = Partial<Record<IssueColumn, string[]>>;
 

@@ -80,6 +80,33 @@ for (const [fileName, expected] of Object.entries(EXPECTED_ENTRIES)) {
   });
 }
 
+for (const [form, fileName, text, expected] of [
+  [
+    'a file of development requirements',
+    'requirements-dev.txt',
+    '-r base.txt\nruff==0.6',
+    ['ruff ==0.6 (development)'],
+  ],
+  [
+    'pip-compile output',
+    'requirements.txt',
+    'torch==2.1.0+cu118 ; os_name == "posix" \\\n  --hash=sha256:ab\n  # via app\n',
+    ['torch ==2.1.0+cu118'],
+  ],
+  [
+    'extras that include each other',
+    'pyproject.toml',
+    '[project]\nname = "tides"\n[project.optional-dependencies]\ndocker = ["docker>=7"]\nall = ["tides[docker]"]',
+    ['docker >=7'],
+  ],
+  ['dotted keys', 'Cargo.toml', '[dependencies]\nserde.workspace = true\nlog.version = "0.4"', ['serde', 'log 0.4']],
+  ['other directives', 'go.mod', 'module a\ntoolchain go1.23\nrequire b v1\nreplace (\n  b => ../b\n)\n', ['b v1']],
+]) {
+  test(`parseManifest reads ${form} in ${fileName}`, () => {
+    assert.deepEqual(parseManifest(Buffer.from(text), fileName).map(formatEntry), expected);
+  });
+}
+
 for (const [fileName, text, expectedMessage] of [
   ['package.json', '{"dependencies": {"expo"', /not valid JSON/],
   ['package.json', '{"dependencies": {"expo": 58}}', /dependencies\.expo/],

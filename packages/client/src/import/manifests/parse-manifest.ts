@@ -47,7 +47,7 @@ export function parseManifest(bytes: Uint8Array, fileName: string): ManifestEntr
   assertRowCount(text.trimEnd().split('\n', MAX_IMPORT_ROWS + 1).length);
 
   const entries = new Map<string, ManifestEntry>();
-  for (const entry of format.parseText(text)) {
+  for (const entry of format.parseText(text, fileName)) {
     const key = getUniquenessKey(entry.name);
     const earlierEntry = entries.get(key);
     if (key !== '') entries.set(key, earlierEntry ? mergeEntries(earlierEntry, entry) : entry);

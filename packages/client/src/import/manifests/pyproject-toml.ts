@@ -10,7 +10,7 @@ import {
   type ManifestEntry,
   parseStructure,
 } from './manifest-entry.ts';
-import { parseRequirement } from './requirements-txt.ts';
+import { getGroupScope, parseRequirement } from './requirements-txt.ts';
 
 // A dependency group may also hold `{ include-group = "…" }` tables.
 const requirementsSchema = z.array(z.unknown()).transform((items) => items.filter((item) => typeof item === 'string'));
@@ -34,6 +34,7 @@ const poetrySchema = z.object({
 const manifestSchema = z.object({
   project: z
     .object({
+      name: z.string().optional(),
       dependencies: requirementsSchema.default([]),
       'optional-dependencies': createSectionSchema(requirementsSchema),
     })
@@ -44,10 +45,6 @@ const manifestSchema = z.object({
     .partial()
     .optional(),
 });
-
-function getGroupScope(groupName: string): DependencyScope {
-  return /^(dev|test|lint|doc|typ)/i.test(groupName) ? 'development' : 'runtime';
-}
 
 function readRequirements(requirements: string[] | undefined, scope: DependencyScope): ManifestEntry[] {
   return (requirements ?? []).map((requirement) => {
@@ -73,7 +70,7 @@ export function parsePyprojectToml(text: string): ManifestEntry[] {
     parseSyntax('TOML', () => parseToml(text)),
   );
   const { project, tool: { poetry, uv } = {} } = manifest;
-  return [
+  const entries = [
     ...readRequirements(project?.dependencies, 'runtime'),
     ...Object.entries(project?.['optional-dependencies'] ?? {}).flatMap(([name, group]) =>
       readRequirements(group, getGroupScope(name)),
@@ -86,4 +83,6 @@ export function parsePyprojectToml(text: string): ManifestEntry[] {
       readPoetrySection(group.dependencies, name === 'main' ? 'runtime' : 'development'),
     ),
   ];
+  // An extra includes another one by requiring the project itself.
+  return entries.filter((entry) => entry.name !== project?.name);
 }
