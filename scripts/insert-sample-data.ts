@@ -12,6 +12,9 @@ import {
 const DAY_MS = 86_400_000;
 const PROJECT_CREATION_DAY = -90;
 
+/** By index in `STAGES`, the typical days from an issue's creation to its entering that stage. */
+const STAGE_ENTRY_DAYS = [0, 2.4, 3.2, 4.6, 8.4, 10];
+
 interface ProjectContext {
   transaction: RecordTransaction;
   projectId: string;
@@ -54,13 +57,18 @@ function insertVersion(context: ProjectContext, { targetDay, builds = [], ...fie
   }
 }
 
+/** Each issue has its own pace, which never puts a stage change in the future. */
+function getStageEntryDay(createdDay: number, issueNumber: number, stageIndex: number): number {
+  const durationFactor = Math.min(0.6 + (issueNumber % 4) * 0.3, -createdDay / 12);
+  return createdDay + (STAGE_ENTRY_DAYS[stageIndex] ?? 0) * durationFactor;
+}
+
 function insertIssue({ transaction, projectId, idsByName }: ProjectContext, sample: SampleIssue, number: number): void {
   const { day, version, reporter, notes = [], stage = 'reported', ...fields } = sample;
   const stepCount = STAGES.indexOf(stage);
-  const daysPerStep = Math.min(2, -day / 6);
   const { id: issueId } = transaction.insertRecord('issues', {
     ...fields,
-    ...getMetadata(day, day + stepCount * daysPerStep),
+    ...getMetadata(day, getStageEntryDay(day, number, stepCount)),
     projectId,
     number,
     stage,
@@ -73,7 +81,7 @@ function insertIssue({ transaction, projectId, idsByName }: ProjectContext, samp
       issueId,
       from: STAGES[index],
       to,
-      at: getTimestamp(day + (index + 1) * daysPerStep),
+      at: getTimestamp(getStageEntryDay(day, number, index + 1)),
     });
   }
   for (const body of notes) transaction.insertRecord('issue_notes', { issueId, body, ...getMetadata(day / 2) });
