@@ -4,6 +4,7 @@ import { expect } from '@playwright/test';
 
 import type { PhonePage } from '../support/phone-page.ts';
 import { test } from './fixtures.ts';
+import { addReporter } from './reporter-actions.ts';
 
 const IMAGE_PATH = join(import.meta.dirname, '../../apps/mobile/assets/icon.png');
 
@@ -16,11 +17,7 @@ async function createReportedIssue(phone: PhonePage) {
   await phone.openTab('Issues');
   await phone.pressButton('New issue');
   await phone.enterText('Title', 'Crash on launch');
-  await phone.pressButton('New reporter');
-  await phone.enterText('Name', 'Ada');
-  await phone.enterText('E-mail address', 'ada@example.com');
-  await phone.pressButton('Save');
-  await phone.getControl('button', 'Reporter, Ada').waitFor();
+  await addReporter(phone, 'Ada', 'ada@example.com');
   await phone.pressButton('Save');
   await phone.pressButton('Crash on launch');
 }

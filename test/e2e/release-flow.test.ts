@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './fixtures.ts';
+import { addReporter } from './reporter-actions.ts';
 
 test("a reporter's bug goes through the whole release flow", async ({ openPhone }) => {
   const phone = await openPhone();
@@ -9,11 +10,7 @@ test("a reporter's bug goes through the whole release flow", async ({ openPhone 
     await phone.planVersion('Tidepool', '1.0');
     await phone.pressButton('Add issue');
     await phone.enterText('Title', 'Crash on launch');
-    await phone.pressButton('New reporter');
-    await phone.enterText('Name', 'Ada');
-    await phone.enterText('E-mail address', 'ada@example.com');
-    await phone.pressButton('Save');
-    await phone.getControl('button', 'Reporter, Ada').waitFor();
+    await addReporter(phone, 'Ada', 'ada@example.com');
     await phone.pressButton('Save');
   });
 
