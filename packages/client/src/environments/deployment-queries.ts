@@ -1,13 +1,20 @@
-import { compareVersionLabels, type Deployment, isRollback, selectLatestDeployments } from '@tracker/domain';
+import {
+  compareVersionLabels,
+  type Deployment,
+  isFeatureEnabled,
+  isRollback,
+  selectLatestDeployments,
+} from '@tracker/domain';
 import type { Observable } from 'rxjs';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { getDeliverables } from '../deliverables/deliverable-queries.ts';
+import { getSettings } from '../settings/settings-queries.ts';
 import type { RecordReader } from '../store/record-reader.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { getEnvironments } from './environment-queries.ts';
 
-const OBSERVED_TYPES = ['deployments', 'builds', 'versions', 'deliverables', 'environments'] as const;
+const OBSERVED_TYPES = ['deployments', 'builds', 'versions', 'deliverables', 'environments', 'settings'] as const;
 
 interface DeployedBuild extends Pick<Deployment, 'id' | 'buildId' | 'environmentId' | 'deployedAt' | 'note'> {
   buildNumber: string;
@@ -46,10 +53,17 @@ async function addDeliverableNames(
 
 async function getLatestDeployments(reader: RecordReader, projectId: string): Promise<DeploymentSummary[]> {
   const deployments = await findDeployedBuilds(reader, sql`project_id = ${projectId}`);
-  return addDeliverableNames(reader, projectId, selectLatestDeployments(deployments));
+  const hasDeliverables = isFeatureEnabled(await getSettings(reader), 'deliverables');
+  const latestDeployments = selectLatestDeployments(
+    hasDeliverables ? deployments : deployments.map((deployment) => ({ ...deployment, deliverableIds: [] })),
+  );
+  return addDeliverableNames(reader, projectId, latestDeployments);
 }
 
-/** What each of a project's environments runs, newest first. An entry names the deliverables it is the latest for. */
+/**
+ * What each of a project's environments runs, newest first. An entry names the deliverables it is the latest for. While
+ * deliverables are off, each environment has one entry.
+ */
 export function observeLatestDeployments(store: RecordStore, projectId: string): Observable<DeploymentSummary[]> {
   return store.observeQuery(OBSERVED_TYPES, () => getLatestDeployments(store, projectId));
 }

@@ -11,6 +11,7 @@ import {
   observeDeploymentHistory,
   observeLatestDeployments,
   observeVersionAvailability,
+  setFeatureEnabled,
 } from '../index.ts';
 
 /** `day` is a day of January 2027 from 1 to 9. */
@@ -138,6 +139,18 @@ for (const { name, deployments, expected } of [
     assert.equal(entry?.isRollback, expected);
   });
 }
+
+test('observeVersionAvailability follows only the last deployment while deliverables are off', async () => {
+  const { store, versionId } = await insertDeployments([
+    [1, '1.8', 'app'],
+    [2, '1.9'],
+  ]);
+  await setFeatureEnabled(store, 'deliverables', false);
+
+  const [availability] = await firstValueFrom(observeVersionAvailability(store, versionId));
+
+  assert.equal(availability?.status, 'deployed');
+});
 
 test('observeBuildChoices takes previousBuild from the newest deployed build', async () => {
   const { store, projectId, versionId, environmentId } = await insertDeployments([[1, '1.8']]);

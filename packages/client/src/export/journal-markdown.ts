@@ -1,4 +1,4 @@
-import { getCalendarDate, type JournalEntry } from '@tracker/domain';
+import { getJournalEntryDate, type JournalEntry } from '@tracker/domain';
 import sql from 'sql-template-tag';
 
 import type { FileStore } from '../attachments/index.ts';
@@ -10,7 +10,7 @@ async function formatEntry(store: RecordStore, entry: JournalEntry): Promise<str
   const project = await store.findRecord('projects', entry.projectId);
   const version = await store.findRecord('versions', entry.versionId);
   const issue = await store.findRecord('issues', entry.issueId);
-  const date = entry.writtenOn ?? getCalendarDate(new Date(entry.writtenAt));
+  const date = getJournalEntryDate(entry);
   const details = [entry.category, project?.name, version?.label, issue && `#${issue.number}`]
     .filter(Boolean)
     .join(' · ');

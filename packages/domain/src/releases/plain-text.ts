@@ -58,6 +58,8 @@ function formatToken(genericToken: Token): string {
       return [token.header, ...token.rows]
         .map((cells) => cells.map((cell) => formatInlineTokens(cell.tokens)).join(' | '))
         .join('\n');
+    case 'def':
+      return token.raw;
     case 'br':
       return '\n';
     default:

@@ -85,6 +85,7 @@ for (const [name, markdown, expected] of [
   ['an ordered list', '3. One\n4. Two', '3. One\n4. Two'],
   ['a checklist', '- [x] One\n- [ ] Two', '[x] One\n[ ] Two'],
   ['a code block', '```sh\nnpm ci\n```', 'npm ci'],
+  ['a line that resembles a link definition', 'New\n\n[iOS]: Widgets', 'New\n\n[iOS]: Widgets'],
   ['a quotation', '> Fast', 'Fast'],
   ['a table', '| a | b |\n|---|---|\n| 1 | 2 |', 'a | b\n1 | 2'],
 ] as const) {

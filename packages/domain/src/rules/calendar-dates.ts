@@ -3,6 +3,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import type { JournalEntry } from '../records/index.ts';
+
 /** Returns the `YYYY-MM-DD` date of an instant in the device's time zone. */
 export function getCalendarDate(instant: Date | number): string {
   return formatISO(instant, { representation: 'date' });
@@ -30,4 +32,9 @@ export function replaceCalendarDate(timestamp: string, calendarDate: string): st
   const day = parseCalendarDate(calendarDate);
   instant.setFullYear(day.getFullYear(), day.getMonth(), day.getDate());
   return instant.toISOString();
+}
+
+/** Returns the date that a journal entry is listed under, which does not change with the device's time zone. */
+export function getJournalEntryDate({ writtenOn, writtenAt }: Pick<JournalEntry, 'writtenOn' | 'writtenAt'>): string {
+  return writtenOn ?? getCalendarDate(new Date(writtenAt));
 }

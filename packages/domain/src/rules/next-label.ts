@@ -1,6 +1,5 @@
+import { MAX_LABEL_LENGTH } from '../records/field-schemas.ts';
 import { getUniquenessKey } from './versions.ts';
-
-const MAX_LABEL_LENGTH = 30;
 
 function incrementLabel(label: string): string {
   const [, prefix = `${label} `, digits = '1', suffix = ''] = /^(.*?)(\d+)(\D*)$/.exec(label) ?? [];

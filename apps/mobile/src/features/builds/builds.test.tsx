@@ -30,13 +30,13 @@ async function insertBuild(store: RecordStore) {
     builtAt: '2020-01-01T12:00:00.000Z',
     deliverableIds: [deliverable.id],
   });
-  await insertRecord(store, 'deployments', {
+  const deployment = await insertRecord(store, 'deployments', {
     buildId: build.id,
     environmentId: staging.id,
     deployedAt: build.builtAt,
     note: 'First try',
   });
-  return { buildId: build.id, testFlightId: testFlight.id };
+  return { buildId: build.id, deploymentId: deployment.id, testFlightId: testFlight.id };
 }
 
 async function openBuildEditor(buttonName: string) {
@@ -134,6 +134,19 @@ test('saving keeps a deployment that another device added meanwhile', async () =
   await saveForm();
 
   expect(await findButton('88, Staging, TestFlight · iOS app')).toBeOnTheScreen();
+});
+
+test("Build Edit shows a conflict in a deployment's note", async () => {
+  await renderApp(async (store) => {
+    const { deploymentId: recordId } = await insertBuild(store);
+    await insertRecord(store, 'text_conflicts', { recordType: 'deployments', recordId, field: 'note', text: 'Phased' });
+  });
+  await openVersion('Tidepool', '1.0');
+  await pressButton('88');
+
+  await pressButton('Edited on two devices');
+
+  expect(await screen.findByText('Phased')).toBeOnTheScreen();
 });
 
 test('saving keeps the values of hidden features', async () => {

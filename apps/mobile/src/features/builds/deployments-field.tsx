@@ -14,6 +14,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { IconButton } from '../../ui/icon-button.tsx';
 import { Section } from '../../ui/section.tsx';
 import { AddEnvironmentButton } from '../environments/add-environment-button.tsx';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import type { BuildFormValues } from './build-form-schema.ts';
 
 interface DeploymentsFieldProps {
@@ -74,6 +75,7 @@ export function DeploymentsField({ form, environments, projectId }: DeploymentsF
             />
             <TimestampField control={control} name={`deployments.${index}.deployedAt`} label="Deployed on" />
             <TextField control={control} name={`deployments.${index}.note`} label="Note" placeholder="Optional" />
+            <TextConflictNotice recordId={id} isInEditor />
           </Card>
         </Section>
       ))}

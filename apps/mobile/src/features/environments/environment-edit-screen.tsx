@@ -9,6 +9,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 
 function EnvironmentForm({
   projectId,
@@ -30,6 +31,7 @@ function EnvironmentForm({
       }
       deleteAction={environment && getDeletion(environment.id, environment.name)}
     >
+      {environment && <TextConflictNotice recordId={environment.id} isInEditor />}
       <TextField
         control={form.control}
         name="name"

@@ -23,7 +23,6 @@ const STATUS_STYLES: Record<VersionAvailability['status'], { label: string; colo
 export function FixAvailability({ issue }: { issue: Pick<Issue, 'resolution' | 'versionId'> }): ReactNode {
   const hasVersions = useFeature('versions');
   const hasEnvironments = useFeature('environments');
-  const hasDeliverables = useFeature('deliverables');
   const isShown = hasVersions && hasEnvironments && issue.resolution === 'fixed';
   const environments = useLiveQuery(observeVersionAvailability, isShown ? issue.versionId : null);
   if (!isShown || !environments?.length) return null;
@@ -37,9 +36,7 @@ export function FixAvailability({ issue }: { issue: Pick<Issue, 'resolution' | '
             icon={Server}
             title={environmentName}
             subtitle={deployments
-              .map((deployment) =>
-                joinDetails(formatBuild(deployment), hasDeliverables && deployment.deliverableNames.join(', ')),
-              )
+              .map((deployment) => joinDetails(formatBuild(deployment), deployment.deliverableNames.join(', ')))
               .join('\n')}
             trailing={<Chip {...STATUS_STYLES[status]} />}
           />

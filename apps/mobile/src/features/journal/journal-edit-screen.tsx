@@ -1,5 +1,5 @@
 import { observeLinkedProjectId } from '@tracker/client';
-import { getCalendarDate } from '@tracker/domain';
+import { getCalendarDate, getJournalEntryDate } from '@tracker/domain';
 import type { ReactNode } from 'react';
 
 import { useLiveQuery } from '../../data/use-live-query.ts';
@@ -31,9 +31,7 @@ export function JournalEditScreen({ route }: ScreenProps<'JournalEdit'>): ReactN
       renderForm={(entry) => (
         <JournalForm
           entry={entry}
-          initialValues={
-            entry ? { ...entry, writtenOn: entry.writtenOn ?? getCalendarDate(new Date(entry.writtenAt)) } : newValues
-          }
+          initialValues={entry ? { ...entry, writtenOn: getJournalEntryDate(entry) } : newValues}
         />
       )}
     />

@@ -1,4 +1,5 @@
 import { observeLessons } from '@tracker/client';
+import { getJournalEntryDate } from '@tracker/domain';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { useFeature } from '../../data/settings-context.ts';
 import { usePagedQuery } from '../../data/use-live-query.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Card, RowCell, RowGroup } from '../../ui/card.tsx';
-import { formatTimestampDay, getFirstLine } from '../../ui/format.ts';
+import { formatCalendarDate, getFirstLine } from '../../ui/format.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { ListScreen } from '../../ui/list-screen.tsx';
 import { EmptySection } from '../../ui/section.tsx';
@@ -43,11 +44,11 @@ export function LessonsRow({ projectId }: { projectId: string }): ReactNode {
           <ListScreen
             {...lessons}
             getKey={(lesson) => lesson.id}
-            renderItem={({ title, body, writtenAt }, position) => (
+            renderItem={({ title, body, ...lesson }, position) => (
               <RowCell {...position}>
                 <Card style={styles.lesson}>
                   <AppText variant="caption" color="textSecondary">
-                    {formatTimestampDay(writtenAt, clock.getTime())}
+                    {formatCalendarDate(getJournalEntryDate(lesson), clock.getTime())}
                   </AppText>
                   {title !== '' && <AppText variant="bodyStrong">{title}</AppText>}
                   {body.trim() !== '' && <AppText selectable>{body.trim()}</AppText>}

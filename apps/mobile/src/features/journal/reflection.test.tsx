@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { changeIssueStage, createJournalEntry, type RecordStore, setFeatureEnabled } from '@tracker/client';
-import { insertIssue, insertVersion } from '@tracker/client/test';
+import { insertIssue, insertRecord, insertVersion } from '@tracker/client/test';
 
 import { renderApp } from '../../../test/render-app.tsx';
 import {
@@ -102,6 +102,20 @@ test('past lessons are one tap from a new version', async () => {
 
   expect(await screen.findByText('Use a clean install.')).toBeOnTheScreen();
   expect(screen.queryByText('Pricing')).toBeNull();
+});
+
+test('a past lesson keeps the date of the time zone that it was written in', async () => {
+  await renderApp(async (store) => {
+    const { id: projectId } = await insertRecord(store, 'projects');
+    const writtenAt = new Date(2019, 11, 31, 20).toISOString();
+    await insertRecord(store, 'journal_entries', { projectId, category: 'lesson', writtenAt, writtenOn: '2020-01-01' });
+  });
+  await pressButton('Tidepool');
+  await pressButton('Add version');
+
+  await pressButton('Past lessons');
+
+  expect(await screen.findByText(/2020/)).toBeOnTheScreen();
 });
 
 test.each([

@@ -162,17 +162,21 @@ test.each([
   ['projects', 'description', ['Tidepool']],
   ['versions', 'notes', ['Tidepool', '1.0']],
   ['environments', 'description', ['Tidepool', 'TestFlight']],
+  ['environments', 'description', ['Tidepool', 'TestFlight', 'Edit environment']],
   ['deliverables', 'notes', ['Tidepool', 'iOS app']],
   ['journal_entries', 'body', ['Tidepool', 'Last journal entry']],
-] as const)('the screen of one of the %s shows a conflict in its %s', async (recordType, field, buttonNames) => {
-  await renderApp(async (store) => {
-    const project = await insertRecord(store, 'projects');
-    const record =
-      recordType === 'projects' ? project : await insertRecord(store, recordType, { projectId: project.id });
-    await insertRecord(store, 'text_conflicts', { recordType, recordId: record.id, field, text: 'Other text' });
-  });
+] as const)(
+  'a conflict in one of the %s, in its %s, is shown after pressing %j',
+  async (recordType, field, buttonNames) => {
+    await renderApp(async (store) => {
+      const project = await insertRecord(store, 'projects');
+      const record =
+        recordType === 'projects' ? project : await insertRecord(store, recordType, { projectId: project.id });
+      await insertRecord(store, 'text_conflicts', { recordType, recordId: record.id, field, text: 'Other text' });
+    });
 
-  for (const buttonName of buttonNames) await pressButton(buttonName);
+    for (const buttonName of buttonNames) await pressButton(buttonName);
 
-  expect(await findButton('Edited on two devices')).toBeOnTheScreen();
-});
+    expect(await findButton('Edited on two devices')).toBeOnTheScreen();
+  },
+);

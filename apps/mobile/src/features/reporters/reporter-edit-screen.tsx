@@ -11,6 +11,7 @@ import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
+import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 
 const reporterFormSchema = reporterFieldsSchema.extend({
   // A blank field means no address.
@@ -35,6 +36,7 @@ function ReporterForm({ reporter, resultRouteKey }: { reporter: Reporter | null;
       onSave={(values, changes) => (reporter ? updateReporter(store, reporter.id, changes) : saveNewReporter(values))}
       deleteAction={reporter && getDeletion(reporter.id, reporter.name)}
     >
+      {reporter && <TextConflictNotice recordId={reporter.id} isInEditor />}
       <TextField
         control={form.control}
         name="name"
