@@ -32,16 +32,17 @@ export function observeIssueDetail(store: RecordStore, issueId: string): Observa
       if (!issue) return null;
       // A merge of concurrent edits can leave the link on an issue with another resolution.
       const originalId = issue.resolution === 'duplicate' ? issue.duplicateOfIssueId : null;
-      return {
-        issue,
-        project: await store.findRecord('projects', issue.projectId),
-        kind: await store.findRecord('issue_kinds', issue.kindId),
-        version: await store.findRecord('versions', issue.versionId),
-        affectedVersion: await store.findRecord('versions', issue.affectedVersionId),
-        original: await store.findRecord('issues', originalId),
-        reporter: await store.findRecord('reporters', issue.reporterId),
-        stageEnteredAt: await getStageEnteredAt(store, issue),
-      };
+      // Queued together, so that the other live queries of a write do not run between each two.
+      const [project, kind, version, affectedVersion, original, reporter, stageEnteredAt] = await Promise.all([
+        store.findRecord('projects', issue.projectId),
+        store.findRecord('issue_kinds', issue.kindId),
+        store.findRecord('versions', issue.versionId),
+        store.findRecord('versions', issue.affectedVersionId),
+        store.findRecord('issues', originalId),
+        store.findRecord('reporters', issue.reporterId),
+        getStageEnteredAt(store, issue),
+      ]);
+      return { issue, project, kind, version, affectedVersion, original, reporter, stageEnteredAt };
     },
   );
 }
