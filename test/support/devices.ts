@@ -11,11 +11,16 @@ afterEach(async () => {
   for (const device of openDevices.splice(0)) await device.sessionManager.close();
 });
 
-/** Signs a real client in to the real server. It closes after the current test. */
-export async function signInDevice(server: TestServer, email: string, overrides: Partial<ClientServices> = {}) {
+/** Starts a real client of the real server. It closes after the current test. */
+export async function startDevice(server: TestServer, overrides: Partial<ClientServices> = {}) {
   const device = new TestDevice(server, overrides);
   await device.start();
   openDevices.push(device);
+  return device;
+}
+
+export async function signInDevice(server: TestServer, email: string, overrides: Partial<ClientServices> = {}) {
+  const device = await startDevice(server, overrides);
   await device.signIn(email);
   return device;
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { addTextAttachment, deleteRecord, observeAttachments, startAttachmentCleanup } from '@tracker/client';
+import { addTextAttachment, deleteRecord, observeAttachments, purgeRecords } from '@tracker/client';
 import { insertIssue } from '@tracker/client/test';
 import { startTestServer } from '@tracker/server/test';
 import { firstValueFrom } from 'rxjs';
@@ -26,14 +26,14 @@ test('an attachment arrives on another device without its file', async () => {
   assert.partialDeepStrictEqual(attachments, [{ fileName: 'crash.log', sizeBytes: 9, fileUri: null }]);
 });
 
-test('deleting a project removes its files on another device', async (context) => {
+test('purging a project removes its files on another device', async (context) => {
   const [deviceA, deviceB] = await signInTwoDevices(server);
   const issue = await insertIssue(deviceA.store);
   await addLog(deviceA, issue.id);
-  startAttachmentCleanup(deviceA.store, deviceA.services.fileStore);
   await syncDevices(deviceA, deviceB);
 
   await deleteRecord(deviceB.store, 'projects', issue.projectId);
+  await purgeRecords(deviceB.store, [issue.projectId]);
   await syncDevices(deviceB, deviceA);
 
   await context.waitFor(() => assert.deepEqual(deviceA.services.fileStore.getUris(), []), { timeout: 10_000 });

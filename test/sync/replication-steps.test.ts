@@ -78,7 +78,7 @@ test('nothing is pulled while a record is pending', async (context) => {
   await syncDevices(device);
 
   const paths = mock.calls.map((call) => new URL(call.arguments[0]).pathname);
-  assert.deepEqual(paths.slice(0, 3), ['/push', '/push', '/pull']);
+  assert.deepEqual(paths.slice(0, 4), ['/health', '/push', '/push', '/pull']);
 });
 
 test('a record that is edited while a pull brings its remote change gets both changes', async () => {

@@ -5,7 +5,7 @@ import type { AuthApi } from './auth/auth-api.ts';
 import type { Fetch, HttpClient } from './http/http-client.ts';
 import type { SqliteDriver } from './sqlite/sqlite-driver.ts';
 
-export { type Fetch, HttpError, NetworkError } from './http/http-client.ts';
+export { type Fetch, hasHttpStatus, HttpError, NetworkError } from './http/http-client.ts';
 export type { SqliteDatabase, SqliteDriver, SqlValue } from './sqlite/sqlite-driver.ts';
 
 export interface Clock {
@@ -32,6 +32,9 @@ export interface ClientServices {
   isOnline$: Observable<boolean>;
   /** Emits the current state on subscription. */
   isForeground$: Observable<boolean>;
+  /** The default, which the user can replace before signing in. */
   serverUrl: string;
+  /** Lets the user enter a server without TLS. For development builds only. */
+  isHttpAllowed?: boolean;
   deviceName: string;
 }

@@ -4,6 +4,7 @@ export * from './backup/index.ts';
 export * from './builds/index.ts';
 export * from './capture/index.ts';
 export * from './client-services.ts';
+export * from './deletion/index.ts';
 export * from './deliverables/index.ts';
 export * from './dependencies/index.ts';
 export * from './drafts/drafts.ts';

@@ -1,4 +1,4 @@
-import { type AnyRecord, mergeRecords } from '@tracker/domain';
+import { type AnyRecord, mergeRecords, REQUIRED_SCHEMA_VERSION } from '@tracker/domain';
 
 import type { Fetch } from '../src/index.ts';
 import { FakeAuthApi } from './fake-auth-api.ts';
@@ -6,26 +6,34 @@ import { FakeAuthApi } from './fake-auth-api.ts';
 export { VALID_CODE } from './fake-auth-api.ts';
 
 /**
- * An in-memory `/pull` and `/push` for client and screen tests. It merges records but derives nothing; tests of the
+ * An in-memory server for client and screen tests. It merges records but derives nothing; tests of the
  * sync rules use the real server.
  */
 export class FakeServer {
   readonly authApi = new FakeAuthApi();
+  schemaVersion = REQUIRED_SCHEMA_VERSION;
   readonly requestUrls: string[] = [];
   /** By record id. A push that holds one of these records gets a 422. */
   readonly rejectionReasons = new Map<string, string>();
   /** By owner, every stored state in write order. The checkpoint is a position in this list. */
   private readonly changeLogs = new Map<string, AnyRecord[]>();
 
-  readonly fetch: Fetch = async (url, { headers, body }) => {
+  readonly fetch: Fetch = async (url, { method, headers, body }) => {
     this.requestUrls.push(url);
     if (!this.authApi.isReachable) throw new TypeError('Network request failed');
+
+    const { pathname, searchParams } = new URL(url);
+    if (pathname === '/health') return new Response(JSON.stringify({ schemaVersion: this.schemaVersion }));
 
     const accessToken = new Headers(headers).get('Authorization')?.replace('Bearer ', '') ?? '';
     if (!this.authApi.validAccessTokens.has(accessToken)) return new Response('{}', { status: 401 });
 
-    const changeLog = this.getChangeLog(this.authApi.getOwnerId(accessToken));
-    const { pathname, searchParams } = new URL(url);
+    const ownerId = this.authApi.getOwnerId(accessToken);
+    if (this.authApi.deletedOwnerIds.has(ownerId)) return new Response('{"message":"gone"}', { status: 410 });
+    if (method === 'DELETE') return this.applyDelete(ownerId, pathname);
+    if (pathname === '/auth/sessions') return new Response(JSON.stringify(this.authApi.listSessions(accessToken)));
+
+    const changeLog = this.getChangeLog(ownerId);
     if (pathname === '/push') return this.applyPush(changeLog, String(body));
     return new Response(JSON.stringify(this.getPage(changeLog, searchParams)));
   };
@@ -38,6 +46,12 @@ export class FakeServer {
     const changeLog = this.changeLogs.get(ownerId) ?? [];
     this.changeLogs.set(ownerId, changeLog);
     return changeLog;
+  }
+
+  private applyDelete(ownerId: string, pathname: string) {
+    if (pathname === '/account') this.authApi.deleteAccount(ownerId);
+    else this.authApi.revokeSession(pathname.replace('/auth/sessions/', ''));
+    return new Response(null, { status: 204 });
   }
 
   private applyPush(changeLog: AnyRecord[], body: string) {

@@ -1,3 +1,5 @@
+export { BACKUP_FORMAT_VERSION } from '../src/backup/archive-format.ts';
+export { MIGRATIONS } from '../src/store/database-schema.ts';
 export * from './factories.ts';
 export * from './fake-server.ts';
 export * from './memory-file-store.ts';

@@ -52,3 +52,11 @@ export async function signIn(sessionManager: SessionManager, email = 'developer@
   await sessionManager.verifyCode(challengeId, VALID_CODE);
   return getSession(sessionManager);
 }
+
+/** Returns the store of the data without an account. */
+export async function startWithoutAccount(sessionManager: SessionManager) {
+  await sessionManager.continueWithoutAccount();
+  const state = sessionManager.state$.value;
+  if (state.status !== 'without_account') throw new Error(`expected status without_account, received ${state.status}`);
+  return state.session.store;
+}

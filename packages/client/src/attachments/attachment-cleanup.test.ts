@@ -9,6 +9,7 @@ import {
   eraseStoredFiles,
   getAttachmentDirectoryUri,
   getStoredFileUris,
+  purgeRecords,
   removeFilesByRecordState,
 } from '../index.ts';
 
@@ -27,12 +28,14 @@ async function addStoredFile(accountStore) {
 }
 
 for (const type of ['attachments', 'issues', 'projects']) {
-  test(`the cleanup after a delete in ${type} removes only the deleted attachment's file`, async () => {
+  test(`the cleanup after a purge in ${type} removes only the purged attachment's file`, async () => {
     const retainedFile = await addStoredFile(store);
     const { idsByType } = await addStoredFile(store);
     await deleteRecord(store, type, idsByType[type]);
+    await deleteRecord(store, type, retainedFile.idsByType[type]);
+    await purgeRecords(store, [idsByType[type]]);
 
-    await removeFilesByRecordState(store, fileStore, 'deleted');
+    await removeFilesByRecordState(store, fileStore, 'purged');
 
     assert.deepEqual(fileStore.getUris(), [retainedFile.uri]);
   });
@@ -40,7 +43,7 @@ for (const type of ['attachments', 'issues', 'projects']) {
 
 for (const { state, expectedFileCount } of [
   { state: 'missing', expectedFileCount: 0 },
-  { state: 'deleted', expectedFileCount: 1 },
+  { state: 'purged', expectedFileCount: 1 },
 ]) {
   test(`the cleanup of ${state} records leaves ${expectedFileCount} files without a record`, async () => {
     await fileStore.writeChunks(`${await getAttachmentDirectoryUri(store, fileStore)}/${store.createId()}.txt`, []);

@@ -13,14 +13,14 @@ async function createClientWithExpiredToken() {
   const { keychain, serverUrl } = createTestClientServices();
   await saveTokens(keychain, await authApi.verifyCode({ challengeId: 'developer@example.com', code: VALID_CODE }));
   authApi.validAccessTokens.clear();
-  const onRefreshRefused = mock.fn();
+  const onSessionEnded = mock.fn();
   const client = new AuthenticatedClient({
     httpClient: createHttpClient(fetch, serverUrl),
     authApi,
     keychain,
-    onRefreshRefused,
+    onSessionEnded,
   });
-  return { client, refresh: mock.method(authApi, 'refresh'), onRefreshRefused };
+  return { client, refresh: mock.method(authApi, 'refresh'), onSessionEnded };
 }
 
 test('concurrent requests with an expired token share one refresh', async () => {
@@ -37,11 +37,11 @@ for (const error of [
   new NetworkError('timeout'),
 ]) {
   test(`a refresh that fails with "${error.message}" is not a refusal`, async () => {
-    const { client, refresh, onRefreshRefused } = await createClientWithExpiredToken();
+    const { client, refresh, onSessionEnded } = await createClientWithExpiredToken();
     refresh.mock.mockImplementation(() => Promise.reject(error));
 
     await assert.rejects(client.sendRequest(REQUEST), error);
 
-    assert.equal(onRefreshRefused.mock.callCount(), 0);
+    assert.equal(onSessionEnded.mock.callCount(), 0);
   });
 }

@@ -1,16 +1,29 @@
-import type { Tokens } from '@tracker/domain';
+import { errorResponseSchema, type Tokens } from '@tracker/domain';
 import { Mutex } from 'async-mutex';
 
 import type { Keychain } from '../client-services.ts';
-import { hasHttpStatus, type HttpClient, type HttpRequest, type HttpResponse } from '../http/http-client.ts';
+import {
+  findResponseBody,
+  hasHttpStatus,
+  type HttpClient,
+  type HttpRequest,
+  type HttpResponse,
+} from '../http/http-client.ts';
 import type { AuthApi } from './auth-api.ts';
 import { loadTokens, saveTokens } from './token-storage.ts';
+
+export type SessionEndReason = 'session_expired' | 'account_deleted';
 
 interface AuthenticatedClientOptions {
   httpClient: HttpClient;
   authApi: AuthApi;
   keychain: Keychain;
-  onRefreshRefused(): void;
+  onSessionEnded(reason: SessionEndReason): void;
+}
+
+/** The 410 of a proxy has another body. */
+function isAccountGone(error: unknown): boolean {
+  return hasHttpStatus(error, 410) && findResponseBody(error.response, errorResponseSchema) !== null;
 }
 
 /** Adds the access token to each request. On a 401 it refreshes the token and retries once. */
@@ -25,13 +38,11 @@ export class AuthenticatedClient implements HttpClient {
   }
 
   async sendRequest(request: HttpRequest): Promise<HttpResponse> {
-    const tokens = await this.getTokens();
     try {
-      return await this.sendWithToken(request, tokens);
+      return await this.sendWithRefresh(request);
     } catch (error) {
-      if (!hasHttpStatus(error, 401)) throw error;
-      await this.refreshMutex.runExclusive(() => this.refreshTokens(tokens));
-      return this.sendWithToken(request, await this.getTokens());
+      if (isAccountGone(error) && !this.isClosed) this.options.onSessionEnded('account_deleted');
+      throw error;
     }
   }
 
@@ -42,6 +53,17 @@ export class AuthenticatedClient implements HttpClient {
 
   private assertOpen(): void {
     if (this.isClosed) throw new Error('the session is closed');
+  }
+
+  private async sendWithRefresh(request: HttpRequest): Promise<HttpResponse> {
+    const tokens = await this.getTokens();
+    try {
+      return await this.sendWithToken(request, tokens);
+    } catch (error) {
+      if (!hasHttpStatus(error, 401)) throw error;
+      await this.refreshMutex.runExclusive(() => this.refreshTokens(tokens));
+      return this.sendWithToken(request, await this.getTokens());
+    }
   }
 
   private sendWithToken(request: HttpRequest, { accessToken }: Tokens): Promise<HttpResponse> {
@@ -68,7 +90,7 @@ export class AuthenticatedClient implements HttpClient {
       await saveTokens(this.options.keychain, tokens);
       this.tokens = tokens;
     } catch (error) {
-      if (hasHttpStatus(error, 401) && !this.isClosed) this.options.onRefreshRefused();
+      if (hasHttpStatus(error, 401) && !this.isClosed) this.options.onSessionEnded('session_expired');
       throw error;
     }
   }

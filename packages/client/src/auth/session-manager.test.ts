@@ -3,9 +3,16 @@ import { test } from 'node:test';
 
 import { filter, firstValueFrom } from 'rxjs';
 
-import { createTestClientServices, FakeServer, insertRecord, signIn } from '../../test/index.ts';
+import {
+  createTestClientServices,
+  FakeServer,
+  insertIssue,
+  insertRecord,
+  signIn,
+  startWithoutAccount,
+} from '../../test/index.ts';
 import { createTestSessionManager } from '../../test/test-store.ts';
-import { openSessionManager } from '../index.ts';
+import { addTextAttachment, openSessionManager } from '../index.ts';
 
 async function createSignedInServices() {
   const services = createTestClientServices();
@@ -75,4 +82,41 @@ test('a refused refresh signs the user out', async () => {
 
   const state = await firstValueFrom(sessionManager.state$.pipe(filter(({ status }) => status === 'signed_out')));
   assert.equal(state.reason, 'session_expired');
+});
+
+for (const [name, openStore] of Object.entries({
+  'an account': async (sessionManager) => (await signIn(sessionManager)).store,
+  'the data without an account': startWithoutAccount,
+})) {
+  test(`signOut with eraseData removes the files of ${name}`, async () => {
+    const services = createTestClientServices();
+    const sessionManager = await createTestSessionManager(services);
+    const store = await openStore(sessionManager);
+    await addTextAttachment(store, services.fileStore, (await insertIssue(store)).id, { fileName: 'a.log', text: 'a' });
+
+    await sessionManager.signOut({ eraseData: true });
+
+    assert.deepEqual(services.fileStore.getUris(), []);
+  });
+}
+
+test('a restart reopens the data without an account', async () => {
+  const services = createTestClientServices();
+  const previousManager = await openSessionManager(services);
+  await insertRecord(await startWithoutAccount(previousManager), 'projects');
+  await previousManager.close();
+
+  const sessionManager = await createTestSessionManager(services);
+
+  assert.equal(await sessionManager.state$.value.session.store.countRecords('projects'), 1);
+});
+
+test('signing in asks about no migration when nothing was written without an account', async () => {
+  const sessionManager = await createTestSessionManager(createTestClientServices());
+  await startWithoutAccount(sessionManager);
+  await sessionManager.signOut({ eraseData: false });
+
+  await signIn(sessionManager);
+
+  assert.equal(sessionManager.hasLocalData(), false);
 });

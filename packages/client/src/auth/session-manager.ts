@@ -1,111 +1,142 @@
-import { bytesToHex } from '@noble/hashes/utils.js';
 import type { Challenge } from '@tracker/domain';
 import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
-import { BehaviorSubject } from 'rxjs';
+import { type BehaviorSubject, filter, firstValueFrom, race } from 'rxjs';
 
 import type { ClientServices } from '../client-services.ts';
-import { createHttpClient } from '../http/http-client.ts';
-import { getLocalValue, LOCAL_VALUES_TABLE, removeLocalValue, setLocalValue } from '../sqlite/local-values.ts';
-import { openSqliteConnection, type SqliteConnection } from '../sqlite/sqlite-connection.ts';
-import { computeSha256, openRecordStore } from '../store/open-record-store.ts';
-import type { RecordStore } from '../store/record-store.ts';
-import { startSyncEngine, type SyncEngine } from '../sync/sync-engine.ts';
+import { createHttpClient, sendDeleteRequest } from '../http/http-client.ts';
 import type { AuthApi } from './auth-api.ts';
-import { AuthenticatedClient } from './authenticated-client.ts';
+import type { SessionEndReason } from './authenticated-client.ts';
+import { type Account, type DeviceState, type DeviceStateStore, openDeviceStateStore } from './device-state.ts';
+import { normalizeServerUrl, verifyServer } from './server-address.ts';
+import { createDeviceId, SessionLifecycle, type SessionState } from './session-lifecycle.ts';
+import { getAccountIdentity, getLocalIdentity } from './stored-data.ts';
 import { loadTokens, saveTokens } from './token-storage.ts';
 
-const ACCOUNT_KEY = 'account';
-
-/** Stored in SQLite rather than the keychain, whose items survive an uninstall on iOS. */
-interface Account {
-  serverUrl: string;
-  ownerId: string;
-  /** New at each sign-in. A phone restored from a backup has no tokens, so it signs in and gets its own. */
-  deviceId: string;
-}
-
-export interface Session {
-  store: RecordStore;
-  syncEngine: SyncEngine;
-  httpClient: AuthenticatedClient;
-}
-
-export type SessionState =
-  { status: 'signed_in'; session: Session } | { status: 'signed_out'; reason: 'session_expired' | null };
-
-function getDatabaseFileName({ serverUrl, ownerId }: Account): string {
-  return `account-${computeSha256(`${serverUrl} ${ownerId}`).slice(0, 24)}.db`;
-}
-
-/** Signs in and out, and owns the open account's store and sync engine. */
+/** Signs in and out, with or without an account. Runs one change of the session state at a time. */
 export class SessionManager {
-  readonly state$ = new BehaviorSubject<SessionState>({ status: 'signed_out', reason: null });
+  readonly state$: BehaviorSubject<SessionState>;
 
   private readonly services: ClientServices;
-  private readonly deviceDatabase: SqliteConnection;
+  private readonly device: DeviceStateStore;
+  private readonly lifecycle: SessionLifecycle;
   private readonly transitionMutex = new Mutex();
 
-  constructor(services: ClientServices, deviceDatabase: SqliteConnection) {
+  constructor(services: ClientServices, device: DeviceStateStore) {
     this.services = services;
-    this.deviceDatabase = deviceDatabase;
+    this.device = device;
+    this.lifecycle = new SessionLifecycle(services, device, (account, reason) => this.endSession(account, reason));
+    this.state$ = this.lifecycle.state$;
   }
 
-  /** Reopens the account that was signed in, without the network. */
-  async restoreSession(): Promise<void> {
-    const account = await getLocalValue<Account>(this.deviceDatabase, ACCOUNT_KEY);
-    if (!account) return;
-
-    // An unavailable keychain does not mean signed out. Sync reads it again later.
-    const isKeychainEmpty = await this.services.keychain.getSecret().then(
-      (secret) => secret === null,
-      () => false,
-    );
-    if (isKeychainEmpty) await this.removeAccount('session_expired');
-    else await this.openSession(account);
-  }
-
-  requestCode(email: string): Promise<Challenge> {
-    return this.createAuthApi(this.services.serverUrl).requestCode(email);
-  }
-
-  async verifyCode(challengeId: string, code: string): Promise<void> {
-    const { serverUrl, deviceName, keychain, getRandomBytes } = this.services;
-    const tokens = await this.createAuthApi(serverUrl).verifyCode({ challengeId, code, deviceName });
-    const { sub: ownerId } = jwtDecode<{ sub: string }>(tokens.accessToken);
-    const account: Account = { serverUrl, ownerId, deviceId: bytesToHex(getRandomBytes(8)) };
-
-    await this.transitionMutex.runExclusive(async () => {
-      if (this.state$.value.status !== 'signed_out') throw new Error('verifyCode requires the signed_out state');
-      // A sign-in that failed halfway may have left its account, which must never pair with these tokens.
-      await removeLocalValue(this.deviceDatabase, ACCOUNT_KEY);
-      await saveTokens(keychain, tokens);
-      await setLocalValue(this.deviceDatabase, ACCOUNT_KEY, account);
-      await this.openSession(account);
+  /** Reopens what was open before, without the network. */
+  restoreSession(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const { name, account } = this.device.getState().mode;
+      const needsTokens = account && name !== 'account_deleted';
+      if (needsTokens && (await this.isKeychainEmpty())) await this.leaveSession('session_expired');
+      else await this.lifecycle.resumeMode();
     });
   }
 
-  /** Works offline. The account's data stays on the device unless `eraseData` is set. */
+  /** The server of the account, or of the next sign-in. */
+  getServerUrl(): string {
+    const { mode, customServerUrl } = this.device.getState();
+    if (mode.account && mode.name !== 'account_deleted') return mode.account.serverUrl;
+    return customServerUrl ?? normalizeServerUrl(this.services.serverUrl);
+  }
+
+  /** Sets the server of the next sign-in; null selects the default. Rejects with a `ServerAddressError`. */
+  async setServerAddress(address: string | null): Promise<void> {
+    const customServerUrl = address === null ? null : normalizeServerUrl(address);
+    if (customServerUrl) await verifyServer(this.services, customServerUrl);
+    await this.runSignedOut(() => this.device.saveState({ customServerUrl }));
+  }
+
+  /** Whether this device holds data without an account. */
+  hasLocalData(): boolean {
+    return this.device.getState().localDeviceId !== null;
+  }
+
+  requestCode(email: string): Promise<Challenge> {
+    return this.createAuthApi(this.getServerUrl()).requestCode(email);
+  }
+
+  async verifyCode(challengeId: string, code: string): Promise<void> {
+    const { deviceName, keychain } = this.services;
+    const serverUrl = this.getServerUrl();
+    const tokens = await this.createAuthApi(serverUrl).verifyCode({ challengeId, code, deviceName });
+    const { sub: ownerId } = jwtDecode<{ sub: string }>(tokens.accessToken);
+    const account: Account = { serverUrl, ownerId, deviceId: createDeviceId(this.services) };
+
+    await this.runSignedOut(async () => {
+      await this.lifecycle.keepDeletedAccountData();
+      // A sign-in that failed halfway may have left its account, which must never pair with these tokens.
+      await this.lifecycle.enterMode({ name: 'signed_out' });
+      await saveTokens(keychain, tokens);
+      await this.lifecycle.enterMode({ name: this.hasLocalData() ? 'migration_offered' : 'signed_in', account });
+    });
+  }
+
+  /** Opens the data without an account. After `account_deleted`, it first adds that account's copy to it. */
+  continueWithoutAccount(): Promise<void> {
+    return this.runSignedOut(async () => {
+      await this.lifecycle.keepDeletedAccountData();
+      await this.lifecycle.enterMode({ name: 'without_account' });
+    });
+  }
+
+  /** Moves the data without an account into the account, at sign-in or at any later time. */
+  acceptMigration(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const { account } = this.device.getState().mode;
+      const isSignedOut = this.state$.value.status === 'signed_out';
+      if (account && !isSignedOut && this.hasLocalData())
+        await this.lifecycle.enterMode({ name: 'migrating', account });
+    });
+  }
+
+  /** Opens the account. The data without an account stays on the device. */
+  declineMigration(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const { account } = this.device.getState().mode;
+      const isOffered = this.state$.value.status === 'migration_offered';
+      if (account && isOffered) await this.lifecycle.enterMode({ name: 'signed_in', account });
+    });
+  }
+
+  /**
+   * Leaves an account, a deleted account's copy or the data without an account. Works offline. That data stays on the
+   * device unless `eraseData` is set.
+   */
   signOut({ eraseData }: { eraseData: boolean }): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
-      const account = await getLocalValue<Account>(this.deviceDatabase, ACCOUNT_KEY);
-      if (!account) return;
-
+      const { account } = this.device.getState().mode;
       const tokens = await loadTokens(this.services.keychain).catch(() => null);
-      await this.removeAccount(null);
-      if (eraseData) await this.services.sqlite.deleteDatabase(getDatabaseFileName(account));
+      await (eraseData ? this.leaveAndErase() : this.leaveSession(null));
+      if (!account || !tokens) return;
+
+      const authApi = this.createAuthApi(account.serverUrl);
       // Not awaited, and allowed to fail: the tokens have left this device either way.
-      if (tokens)
-        this.createAuthApi(account.serverUrl)
-          .signOut(tokens.refreshToken)
-          .catch(() => {});
+      authApi.signOut(tokens.refreshToken).catch(() => {});
+    });
+  }
+
+  /** Deletes the account on the server, then its data on this device. Changes nothing when the request fails. */
+  deleteAccount(): Promise<void> {
+    return this.transitionMutex.runExclusive(async () => {
+      const state = this.state$.value;
+      if (state.status !== 'signed_in') throw new Error('deleteAccount requires the signed_in state');
+
+      await sendDeleteRequest(state.session.httpClient, '/account');
+      await this.leaveAndErase();
     });
   }
 
   close(): Promise<void> {
     return this.transitionMutex.runExclusive(async () => {
-      await this.closeSession({ status: 'signed_out', reason: null });
-      await this.deviceDatabase.close();
+      await this.lifecycle.publishState({ status: 'signed_out', reason: null });
+      await this.device.close();
     });
   }
 
@@ -113,44 +144,58 @@ export class SessionManager {
     return this.services.createAuthApi(createHttpClient(this.services.fetch, serverUrl));
   }
 
-  private async openSession(account: Account): Promise<void> {
-    const store = await openRecordStore(this.services, { ...account, fileName: getDatabaseFileName(account) });
-    const httpClient = new AuthenticatedClient({
-      httpClient: createHttpClient(this.services.fetch, account.serverUrl),
-      authApi: this.createAuthApi(account.serverUrl),
-      keychain: this.services.keychain,
-      onRefreshRefused: () => this.expireSession(),
+  /** An unavailable keychain does not mean signed out. Sync reads it again later. */
+  private isKeychainEmpty(): Promise<boolean> {
+    return this.services.keychain.getSecret().then(
+      (secret) => secret === null,
+      () => false,
+    );
+  }
+
+  private runSignedOut(runTransition: () => Promise<void>): Promise<void> {
+    return this.transitionMutex.runExclusive(() => {
+      const { status } = this.state$.value;
+      if (status !== 'signed_out') throw new Error(`expected the status signed_out, received ${status}`);
+      return runTransition();
     });
-    const syncEngine = await startSyncEngine(store, httpClient, this.services);
-    this.state$.next({ status: 'signed_in', session: { store, syncEngine, httpClient } });
   }
 
-  private expireSession(): void {
-    // After a storage error the session stays open, and its next refused refresh tries again.
-    this.transitionMutex.runExclusive(() => this.removeAccount('session_expired')).catch(() => {});
+  private endSession(account: Account, reason: SessionEndReason): void {
+    const transition = this.transitionMutex.runExclusive(async () => {
+      // The user may have left the account while the refused request was running.
+      if (this.device.getState().mode.account !== account) return;
+      if (reason === 'account_deleted') await this.leaveSession(reason, { mode: { name: reason, account } });
+      else await this.leaveSession(reason);
+    });
+    // After a storage error the session stays open, and its next refused request tries again.
+    transition.catch(() => {});
   }
 
-  private async removeAccount(reason: 'session_expired' | null): Promise<void> {
-    await removeLocalValue(this.deviceDatabase, ACCOUNT_KEY);
-    await this.closeSession({ status: 'signed_out', reason });
+  private async leaveAndErase(): Promise<void> {
+    const { mode, localDeviceId } = this.device.getState();
+    if (mode.account) {
+      await this.leaveSession(null, { mode: { name: 'erasing', identity: getAccountIdentity(mode.account) } });
+    } else if (mode.name === 'without_account' && localDeviceId) {
+      const identity = getLocalIdentity(localDeviceId);
+      await this.leaveSession(null, { mode: { name: 'erasing', identity }, localDeviceId: null });
+    }
+    await this.lifecycle.resumeMode();
+  }
+
+  private async leaveSession(
+    reason: SessionEndReason | null,
+    changes: Partial<DeviceState> = { mode: { name: 'signed_out' } },
+  ): Promise<void> {
+    await this.device.saveState(changes);
+    await this.lifecycle.publishState({ status: 'signed_out', reason });
     await this.services.keychain.removeSecret();
-  }
-
-  private async closeSession(nextState: SessionState): Promise<void> {
-    const state = this.state$.value;
-    // Published first, so that screens stop using the store before it closes.
-    this.state$.next(nextState);
-    if (state.status !== 'signed_in') return;
-
-    state.session.httpClient.close();
-    await state.session.syncEngine.close();
-    await state.session.store.close();
   }
 }
 
+/** Resolves once the state is known. A migration that a kill interrupted goes on from there, and reports its progress. */
 export async function openSessionManager(services: ClientServices): Promise<SessionManager> {
-  const deviceDatabase = await openSqliteConnection(services.sqlite, 'device.db', [LOCAL_VALUES_TABLE]);
-  const sessionManager = new SessionManager(services, deviceDatabase);
-  await sessionManager.restoreSession();
+  const sessionManager = new SessionManager(services, await openDeviceStateStore(services.sqlite));
+  const migrationStart$ = sessionManager.state$.pipe(filter(({ status }) => status === 'migrating'));
+  await firstValueFrom(race(migrationStart$, sessionManager.restoreSession()));
   return sessionManager;
 }

@@ -63,7 +63,10 @@ test('a restore on a new phone reproduces the backed-up device', async () => {
     typesArbitrary,
     async (issues, types) => {
       const [source, target] = [await createDevice(openTestStore), await createDevice(openTestStore)];
-      for (const type of types) await insertRecord(source.store, type);
+      for (const [index, type] of types.entries()) {
+        const uniqueFields = { versions: { label: String(index) }, builds: { number: String(index) } };
+        await insertRecord(source.store, type, uniqueFields[type]);
+      }
       for (const { description, files, isDeleted } of issues) {
         const issue = await insertIssue(source.store);
         await updateIssue(source.store, issue.id, { description });

@@ -1,4 +1,11 @@
-import { type AnyRecord, idSchema, MAX_ATTACHMENT_SIZE_BYTES, RECORD_SCHEMAS, RECORD_TYPES } from '@tracker/domain';
+import {
+  type AnyRecord,
+  type Attachment,
+  idSchema,
+  MAX_ATTACHMENT_SIZE_BYTES,
+  RECORD_SCHEMAS,
+  RECORD_TYPES,
+} from '@tracker/domain';
 import * as z from 'zod';
 
 import { ImportError } from '../import/import-error.ts';
@@ -14,10 +21,12 @@ import {
 import { collectBytes } from './chunk-streams.ts';
 import { createArchiveError, listZipEntries, readZipEntry, type ZipArchive, type ZipEntry } from './zip-reader.ts';
 
+type ArchivedAttachment = Pick<Attachment, 'id' | 'mimeType' | 'deleted'>;
+
 export interface BackupContents {
   recordEntries: ZipEntry[];
   /** Each file with its attachment record, which alone decides the path that it is restored to. */
-  files: { entry: ZipEntry; attachment: { id: string; mimeType: string } }[];
+  files: { entry: ZipEntry; attachment: ArchivedAttachment }[];
 }
 
 const untypedRecordsSchema = z.array(z.looseObject({ id: idSchema, type: z.enum(RECORD_TYPES) }));
@@ -70,11 +79,11 @@ export async function verifyBackup(archive: ZipArchive, reportProgress: Progress
   );
 
   let recordCount = 0;
-  const mimeTypesById = new Map<string, string>();
+  const attachmentsById = new Map<string, ArchivedAttachment>();
   for (const [index, entry] of recordEntries.entries()) {
     const records = await readArchivedRecords(archive, entry);
     recordCount += records.length;
-    for (const record of records) if (record.type === 'attachments') mimeTypesById.set(record.id, record.mimeType);
+    for (const record of records) if (record.type === 'attachments') attachmentsById.set(record.id, record);
     await reportProgress(index / entries.length);
   }
   if (recordCount !== manifest.recordCount || fileEntries.length !== manifest.fileCount) {
@@ -87,8 +96,8 @@ export async function verifyBackup(archive: ZipArchive, reportProgress: Progress
     while (!(await chunks.next()).done) await reportProgress((recordEntries.length + index) / entries.length);
 
     const [, id = ''] = /([^/]+)\.\w+$/.exec(entry.name) ?? [];
-    const mimeType = mimeTypesById.get(id);
-    if (mimeType) files.push({ entry, attachment: { id, mimeType } });
+    const attachment = attachmentsById.get(id);
+    if (attachment) files.push({ entry, attachment });
   }
   return { recordEntries, files };
 }

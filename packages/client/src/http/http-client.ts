@@ -101,3 +101,9 @@ export function createHttpClient(fetch: Fetch, serverUrl: string): HttpClient {
     },
   };
 }
+
+/** Accepts only a 204, because a captive portal answers any request with a 200. */
+export async function sendDeleteRequest(httpClient: HttpClient, path: string): Promise<void> {
+  const { status } = await httpClient.sendRequest({ method: 'DELETE', path });
+  if (status !== 204) throw new NetworkError('invalid_response');
+}

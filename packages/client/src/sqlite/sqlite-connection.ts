@@ -99,6 +99,8 @@ export async function openSqliteConnection(
   try {
     // FULL makes each commit durable across a power loss. WAL's usual NORMAL does not.
     await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
+    // Overwrites freed space, where every earlier version of a purged text would otherwise remain.
+    await database.executeScript('PRAGMA secure_delete = ON');
     await connection.runTransaction((transaction) => applyMigrations(transaction, migrations));
   } catch (error) {
     await connection.close();

@@ -84,9 +84,10 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   async bulkWrite(rows: BulkWriteRow<Document>[], context: string): Promise<RxStorageBulkWriteResponse<Document>> {
     const knownFailure = this.lastWriteFailure;
     try {
-      return await this.connection.runTransaction((transaction) => {
+      return await this.connection.runTransaction(async (transaction) => {
         if (this.lastWriteFailure !== knownFailure) throw this.lastWriteFailure?.error;
-        return this.writeRows(transaction, rows, context);
+        const ids = rows.map((row) => row.document[this.primaryPath] as string);
+        return this.writeRows(transaction, rows, context, await this.readDocumentsById(transaction, ids));
       });
     } catch (error) {
       this.lastWriteFailure = { error };
@@ -94,14 +95,16 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     }
   }
 
-  /** `bulkWrite` inside the caller's transaction, which lets a command read and write atomically. */
+  /**
+   * `bulkWrite` inside the caller's transaction, which lets a command read and write atomically. `storedDocuments` must
+   * hold, as read in that transaction, each document that `rows` replace.
+   */
   async writeRows(
     transaction: SqlTransaction,
     rows: BulkWriteRow<Document>[],
     context: string,
+    storedDocuments: Map<string, RxDocumentData<Document>>,
   ): Promise<RxStorageBulkWriteResponse<Document>> {
-    const ids = rows.map((row) => row.document[this.primaryPath] as string);
-    const storedDocuments = await this.readDocumentsById(transaction, ids);
     const { bulkInsertDocs, bulkUpdateDocs, errors, eventBulk } = categorizeBulkWriteRows(
       this,
       this.primaryPath,

@@ -31,9 +31,19 @@ const INITIAL_SCHEMA = `
   CREATE INDEX records_by_issue ON records (issue_id, type, deleted) WHERE issue_id IS NOT NULL;
   CREATE INDEX records_by_reporter ON records (reporter_id, type, deleted) WHERE reporter_id IS NOT NULL;
   CREATE INDEX issues_by_number ON records (type, project_id, number) WHERE type = 'issues';
+  CREATE INDEX issues_by_original ON records (document ->> '$.record.duplicateOfIssueId', type)
+    WHERE document ->> '$.record.duplicateOfIssueId' IS NOT NULL;
+  CREATE INDEX issues_by_affected_version ON records (document ->> '$.record.affectedVersionId', type)
+    WHERE document ->> '$.record.affectedVersionId' IS NOT NULL;
+  CREATE INDEX records_with_cleared_references ON records (type) WHERE document -> '$.record.clearedReferences' <> '{}';
   CREATE INDEX unsynced_records ON records (sync_state) WHERE sync_state <> 'synced';
+  CREATE INDEX deletion_roots
+    ON records (document ->> '$.record.fieldTimestamps.deleted', type, id, document ->> '$.record.importKey')
+    WHERE deleted AND id = document ->> '$.record.deletionRootId' AND document ->> '$.record.purgedAt' IS NULL;
 
   CREATE TABLE search_entries (row_id INTEGER PRIMARY KEY, type TEXT NOT NULL, text TEXT NOT NULL);
+  CREATE TABLE retention_periods (id TEXT PRIMARY KEY, deletion_timestamp TEXT NOT NULL, start_time INTEGER NOT NULL)
+    WITHOUT ROWID;
   ${LOCAL_VALUES_TABLE}`;
 
 /** Append only: a migration that has been released never changes. The count is the database format version. */

@@ -8,6 +8,7 @@ import { writeSearchEntries } from '../search/search-entries.ts';
 import { openSqliteConnection, type SqliteConnection } from '../sqlite/sqlite-connection.ts';
 import { createSqliteRxStorage, type SqliteStorageOptions } from '../sqlite/sqlite-rx-storage.ts';
 import { buildViewsScript, MIGRATIONS } from './database-schema.ts';
+import { erasePurgedText } from './purged-text.ts';
 import { isSameSyncedDocument, RECORD_DOCUMENT_SCHEMA, type RecordDocument } from './record-document.ts';
 import { RecordStore } from './record-store.ts';
 import { loadServerClock } from './server-clock.ts';
@@ -16,12 +17,21 @@ export function computeSha256(text: string): string {
   return bytesToHex(sha256(utf8ToBytes(text)));
 }
 
-const STORAGE_OPTIONS: SqliteStorageOptions<RecordDocument> = {
-  writeDerivedRows(transaction, documents) {
-    const records = documents.map((document) => document.record);
-    return writeSearchEntries(transaction, records);
-  },
-};
+export interface StoreIdentity {
+  fileName: string;
+  ownerId: string;
+  deviceId: string;
+}
+
+function createStorageOptions(connection: SqliteConnection): SqliteStorageOptions<RecordDocument> {
+  return {
+    async writeDerivedRows(transaction, documents) {
+      const records = documents.map((document) => document.record);
+      await writeSearchEntries(transaction, records);
+      await erasePurgedText(connection, transaction, records);
+    },
+  };
+}
 
 async function openRecordCollection(connection: SqliteConnection): Promise<RxCollection<RecordDocument>> {
   const database = await createRxDatabase({
@@ -36,7 +46,7 @@ async function openRecordCollection(connection: SqliteConnection): Promise<RxCol
     records: {
       schema: RECORD_DOCUMENT_SCHEMA,
       conflictHandler: { ...defaultConflictHandler, isEqual: isSameSyncedDocument },
-      instanceCreationOptions: STORAGE_OPTIONS,
+      instanceCreationOptions: createStorageOptions(connection),
     },
   });
   return records;
@@ -51,7 +61,7 @@ function insertSeedRecords(store: RecordStore): Promise<void> {
 
 export async function openRecordStore(
   { sqlite, clock, getRandomBytes }: Pick<ClientServices, 'sqlite' | 'clock' | 'getRandomBytes'>,
-  { fileName, ownerId, deviceId }: { fileName: string; ownerId: string; deviceId: string },
+  { fileName, ownerId, deviceId }: StoreIdentity,
 ): Promise<RecordStore> {
   const connection = await openSqliteConnection(sqlite, fileName, MIGRATIONS);
   let store: RecordStore | undefined;

@@ -27,7 +27,7 @@ export class RecordReader implements SqlExecutor, RecordSource {
   /** Runs a query that selects the `document` column, and returns the records. */
   async selectRecords<Selected extends AnyRecord>(query: Sql): Promise<Selected[]> {
     const rows = await this.executeSql<{ document: string }>(query);
-    return rows.map((row) => (JSON.parse(row.document) as RecordDocument).record as Selected);
+    return rows.map((row) => this.parseDocument(row.document).record as Selected);
   }
 
   findRecords<Type extends RecordType>(type: Type, clause: Sql = empty): Promise<RecordOf<Type>[]> {
@@ -53,8 +53,13 @@ export class RecordReader implements SqlExecutor, RecordSource {
   }
 
   /** Includes deleted records. */
+  findAnyRecordsByIds(ids: string[]): Promise<AnyRecord[]> {
+    return this.selectRecords(sql`SELECT document FROM records WHERE id IN ${createSqlList(ids)}`);
+  }
+
+  /** Includes deleted records. */
   async findRecordsByIds<Type extends RecordType>(type: Type, ids: string[]): Promise<RecordOf<Type>[]> {
-    const records = await this.selectRecords(sql`SELECT document FROM records WHERE id IN ${createSqlList(ids)}`);
+    const records = await this.findAnyRecordsByIds(ids);
     return records.filter((record): record is RecordOf<Type> => record.type === type);
   }
 
@@ -76,10 +81,17 @@ export class RecordReader implements SqlExecutor, RecordSource {
     const fieldCondition = isArray
       ? buildArrayCondition(`$.record.${field}`)
       : sql`${raw(getFieldExpression(field))} IN ${idList}`;
-    const clearedCondition =
-      onDelete === 'clear' ? sql`OR ${buildArrayCondition(`$.record.clearedReferences.${field}`)}` : empty;
-    return this.selectRecords(
-      sql`SELECT document FROM records WHERE type = ${type} AND (${fieldCondition} ${clearedCondition})`,
-    );
+    const currentRowIds = sql`SELECT row_id FROM records WHERE type = ${type} AND ${fieldCondition}`;
+    const clearedRowIds = sql`
+      SELECT row_id FROM records INDEXED BY records_with_cleared_references
+      WHERE document -> '$.record.clearedReferences' <> '{}' AND type = ${type}
+        AND ${buildArrayCondition(`$.record.clearedReferences.${field}`)}`;
+    // A union, because SQLite uses no index for the two conditions joined by OR.
+    const rowIds = onDelete === 'clear' ? sql`${currentRowIds} UNION ALL ${clearedRowIds}` : currentRowIds;
+    return this.selectRecords(sql`SELECT document FROM records WHERE row_id IN (${rowIds})`);
+  }
+
+  protected parseDocument(json: string): RecordDocument {
+    return JSON.parse(json);
   }
 }

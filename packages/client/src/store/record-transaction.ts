@@ -1,6 +1,5 @@
 import {
   type AnyRecord,
-  deriveCascades,
   editRecord,
   type FieldValues,
   findOverwrittenText,
@@ -11,13 +10,13 @@ import {
   type RecordOf,
   type RecordType,
 } from '@tracker/domain';
-import { type BulkWriteRow, createRevision, now, type RxDocumentData } from 'rxdb/plugins/core';
 import type { Sql } from 'sql-template-tag';
 
 import type { SqlTransaction } from '../sqlite/sqlite-connection.ts';
 import type { SqliteStorageInstance } from '../sqlite/sqlite-rx-storage.ts';
 import type { RecordDocument } from './record-document.ts';
 import { RecordReader } from './record-reader.ts';
+import { markRecordsPending, writeRecords } from './write-records.ts';
 
 interface TransactionContext {
   storage: SqliteStorageInstance<RecordDocument>;
@@ -90,16 +89,15 @@ export class RecordTransaction extends RecordReader {
   /** Offers the records for push again, unchanged. */
   async markPending(ids: string[]): Promise<void> {
     await this.flushWrites();
-    const documents = await this.context.storage.readDocumentsById(this.sqlTransaction, ids);
-    const rows = [...documents.values()].map((document) => this.createWriteRow(document.record, document));
-    await this.context.storage.writeRows(this.sqlTransaction, rows, 'command');
+    await markRecordsPending(this.sqlTransaction, this.context.storage, ids);
   }
 
   flushWrites(): Promise<void> {
     const records = [...this.bufferedRecords.values()];
     this.bufferedRecords.clear();
     // Chained, so that concurrent reads all wait for the write.
-    if (records.length > 0) this.lastFlush = this.lastFlush.then(() => this.writeRecords(records));
+    if (records.length > 0)
+      this.lastFlush = this.lastFlush.then(() => writeRecords(this.sqlTransaction, this.context.storage, records));
     return this.lastFlush;
   }
 
@@ -111,37 +109,5 @@ export class RecordTransaction extends RecordReader {
     const seenEdits = { ...editBase.versionVector, [deviceId]: editedRecord.versionVector[deviceId] ?? '' };
     const conflict = findOverwrittenText(record, { ...editedRecord, versionVector: seenEdits });
     if (conflict) this.putRecord(conflict);
-  }
-
-  private async writeRecords(records: AnyRecord[]): Promise<void> {
-    const storedDocuments = await this.readDocuments(records);
-    const directChanges = records.map((record) => ({ previous: storedDocuments.get(record.id)?.record, record }));
-    const changes = await deriveCascades(new RecordReader(this.sqlTransaction), directChanges);
-
-    const changedRecords = changes.map((change) => change.record);
-    const previousDocuments = await this.readDocuments(changedRecords);
-    const rows = changedRecords.map((record) => this.createWriteRow(record, previousDocuments.get(record.id)));
-    // The transaction holds the connection, so no replication write can conflict with these rows.
-    await this.context.storage.writeRows(this.sqlTransaction, rows, 'command');
-  }
-
-  private readDocuments(records: AnyRecord[]): Promise<Map<string, RxDocumentData<RecordDocument>>> {
-    const ids = records.map((record) => record.id);
-    return this.context.storage.readDocumentsById(this.sqlTransaction, ids);
-  }
-
-  private createWriteRow(record: AnyRecord, previous?: RxDocumentData<RecordDocument>): BulkWriteRow<RecordDocument> {
-    return {
-      previous,
-      document: {
-        id: record.id,
-        syncState: 'pending',
-        record,
-        _deleted: false,
-        _attachments: {},
-        _meta: { lwt: now() },
-        _rev: createRevision('command', previous),
-      },
-    };
   }
 }

@@ -1,8 +1,10 @@
 import {
   type AnyRecord,
   type Checkpoint,
+  healthSchema,
   pullResponseSchema,
   pushResponseSchema,
+  REQUIRED_SCHEMA_VERSION,
   timestampSchema,
   WATERMARK_HEADER,
 } from '@tracker/domain';
@@ -27,6 +29,10 @@ interface PulledPage {
   isLast: boolean;
 }
 
+export class ServerOutdatedError extends Error {
+  override readonly name = 'ServerOutdatedError';
+}
+
 /**
  * Sends `/pull` and `/push`, and keeps what their responses tell about the server and the link. Records are not
  * validated again: the server has done that, and they may be of types that this app does not know.
@@ -46,6 +52,13 @@ export class SyncApi {
     this.httpClient = httpClient;
     this.clock = clock;
     this.watermark = watermark;
+  }
+
+  /** An older server would reject each record that has a newer field. */
+  async verifySchemaVersion(): Promise<void> {
+    const { body } = await this.requestJson({ method: 'GET', path: '/health' }, healthSchema);
+    if (body.schemaVersion < REQUIRED_SCHEMA_VERSION)
+      throw new ServerOutdatedError(`schemaVersion is ${body.schemaVersion}, required ${REQUIRED_SCHEMA_VERSION}`);
   }
 
   async pullRecords(checkpoint: Checkpoint | undefined): Promise<PulledPage> {

@@ -1,11 +1,20 @@
 import { RECORD_TYPES } from '@tracker/domain';
-import { BehaviorSubject, combineLatest, map, type Observable, type Subscription } from 'rxjs';
+import {
+  BehaviorSubject,
+  combineLatest,
+  firstValueFrom,
+  map,
+  type Observable,
+  race,
+  Subject,
+  type Subscription,
+} from 'rxjs';
 
 import { hasHttpStatus, type HttpClient, HttpError, NetworkError } from '../http/http-client.ts';
 import { getLocalValue, setLocalValue } from '../sqlite/local-values.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { Replication, resetReplication } from './replication.ts';
-import { SyncApi } from './sync-api.ts';
+import { ServerOutdatedError, SyncApi } from './sync-api.ts';
 import { countUnsyncedRecords, type UnsyncedCounts } from './sync-queries.ts';
 import { type DeviceSignals, observeSyncTriggers } from './sync-triggers.ts';
 import { loadSyncWatermark, type SyncWatermark } from './sync-watermark.ts';
@@ -17,7 +26,7 @@ const MAX_RETRY_DELAY_MS = 60_000;
 interface SyncActivity {
   isSyncing: boolean;
   /** Why the last attempt failed, or null when it succeeded. */
-  failure: 'offline' | 'server_error' | 'device_error' | null;
+  failure: 'offline' | 'server_error' | 'server_outdated' | 'device_error' | null;
   lastSyncedAt: string | null;
 }
 
@@ -33,20 +42,27 @@ interface SyncEngineOptions {
 
 function classifyFailure(error: unknown): SyncActivity['failure'] {
   if (error instanceof NetworkError) return 'offline';
+  if (error instanceof ServerOutdatedError) return 'server_outdated';
   return error instanceof HttpError ? 'server_error' : 'device_error';
 }
 
 /** Runs one sync at a time, retries with backoff, and reports the status. */
 export class SyncEngine {
+  /** Emits after each sync that pushed and pulled everything. */
+  readonly completedSyncs$ = new Subject<void>();
+
   private readonly store: RecordStore;
   private readonly api: SyncApi;
   private readonly watermark: SyncWatermark;
   private readonly activity$: BehaviorSubject<SyncActivity>;
   private readonly triggerSubscription: Subscription;
+  /** Ends the wait for `/health`, so that `close` does not wait for the network. */
+  private readonly closed$ = new Subject<void>();
   private replication: Replication | null = null;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private lastRun = Promise.resolve();
+  private isSchemaVersionVerified = false;
   private isRunQueued = false;
   private isClosed = false;
 
@@ -74,6 +90,7 @@ export class SyncEngine {
 
   async close(): Promise<void> {
     this.isClosed = true;
+    this.closed$.next();
     this.triggerSubscription.unsubscribe();
     await this.replication?.cancel();
     await this.lastRun;
@@ -98,6 +115,7 @@ export class SyncEngine {
       this.retryDelayMs = MIN_RETRY_DELAY_MS;
       this.api.batchLimits.reset();
       this.activity$.next({ isSyncing: false, failure: null, lastSyncedAt });
+      this.completedSyncs$.next();
     } catch (error) {
       await this.handleFailure(error);
     }
@@ -110,7 +128,11 @@ export class SyncEngine {
       await this.discardReplication();
       await resetReplication(this.store);
       await this.watermark.clear();
+      // A restore may come with a downgrade.
+      this.isSchemaVersionVerified = false;
     }
+    if (!this.isSchemaVersionVerified) await firstValueFrom(race(this.closed$, this.api.verifySchemaVersion()));
+    this.isSchemaVersionVerified = true;
     if (this.isClosed) throw new Error('the sync engine is closed');
 
     this.replication ??= new Replication(this.store, this.api);

@@ -8,7 +8,7 @@ export const SEED_KIND_IDS = {
   task: '00000000-0000-7000-8000-000000000003',
 } as const;
 
-const SEED_TIMESTAMP = '1970-01-01T00:00:00.000Z';
+export const SEED_TIMESTAMP = '1970-01-01T00:00:00.000Z';
 
 /** Identical on every device and without field timestamps, so a new device never overwrites an edit. */
 export function createSeedRecords(ownerId: string): AnyRecord[] {

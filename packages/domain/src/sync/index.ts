@@ -1,4 +1,10 @@
-export type { ConstraintSource, IssueNumber, LabelConstraint, RecordLabel } from './constraints/constraint-source.ts';
+export type {
+  ConstraintSource,
+  IssueNumber,
+  LabelConstraint,
+  RecordLabel,
+  UndeleteConstraintSource,
+} from './constraints/constraint-source.ts';
 export * from './constraints/resolve-constraint-violations.ts';
 export * from './derive-cascades.ts';
 export * from './derived-ids.ts';

@@ -21,11 +21,15 @@ export interface RecordLabel {
 }
 
 /** The stored records, as they are before the write. Each method is one query. */
-export interface ConstraintSource {
+export interface ConstraintSource extends UndeleteConstraintSource {
   /** Returns the issues, deleted ones included, that have the project and number of one of `issues`. */
   findIssuesByNumber(issues: IssueNumber[]): Promise<IssueNumber[]>;
   /** By project id. Deleted issues count. */
   findMaxIssueNumbers(projectIds: string[]): Promise<Map<string, number>>;
+}
+
+/** The queries for the constraints that an undelete can violate. */
+export interface UndeleteConstraintSource {
   /** Leaves out deleted records. */
   findLabels(constraint: LabelConstraint, parentIds: string[]): Promise<RecordLabel[]>;
   /** Includes deleted kinds. */

@@ -1,9 +1,12 @@
 import type { IssueKind } from '../../records/index.ts';
 import type { RecordChange } from '../derive-cascades.ts';
-import { type ConstraintSource, filterChanges } from './constraint-source.ts';
+import { filterChanges, type UndeleteConstraintSource } from './constraint-source.ts';
 
 /** Undeletes each kind that an issue has, and the last kind when another device deleted the rest. Returns them. */
-export async function undeleteRequiredKinds(source: ConstraintSource, changes: RecordChange[]): Promise<IssueKind[]> {
+export async function undeleteRequiredKinds(
+  source: UndeleteConstraintSource,
+  changes: RecordChange[],
+): Promise<IssueKind[]> {
   const issueChanges = filterChanges(changes, 'issues');
   const changedKinds = filterChanges(changes, 'issue_kinds').map(({ record }) => record);
   const deletedKindIds = changedKinds.filter((kind) => kind.deleted).map((kind) => kind.id);

@@ -1,7 +1,12 @@
 import { type AnyRecord, getFieldValue, MAX_LABEL_LENGTH } from '../../records/index.ts';
 import { getUniquenessKey } from '../../rules/versions.ts';
 import type { RecordChange } from '../derive-cascades.ts';
-import { type ConstraintSource, filterChanges, type LabelConstraint, type RecordLabel } from './constraint-source.ts';
+import {
+  filterChanges,
+  type LabelConstraint,
+  type RecordLabel,
+  type UndeleteConstraintSource,
+} from './constraint-source.ts';
 
 function getLabelKey({ parentId, label }: RecordLabel): string {
   return `${parentId} ${getUniquenessKey(label)}`;
@@ -31,7 +36,7 @@ function findUnusedLabel(duplicate: RecordLabel, usedKeys: Set<string>): RecordL
 
 /** Adds a suffix to each record that takes a used label by an insert, a rename or an undelete. Returns those records. */
 export async function renameDuplicateLabels(
-  source: ConstraintSource,
+  source: UndeleteConstraintSource,
   changes: RecordChange[],
   constraint: LabelConstraint,
 ): Promise<AnyRecord[]> {

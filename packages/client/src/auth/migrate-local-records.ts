@@ -1,0 +1,78 @@
+import {
+  type AnyRecord,
+  findTextConflict,
+  mergeRecords,
+  SEED_KIND_IDS,
+  SEED_TIMESTAMP,
+  SETTINGS_ID,
+} from '@tracker/domain';
+import sql from 'sql-template-tag';
+
+import { getAttachmentDirectoryUri } from '../attachments/attachment-files.ts';
+import type { FileStore } from '../attachments/file-store.ts';
+import { readRecordPages } from '../export/export-file.ts';
+import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
+import type { RecordStore } from '../store/record-store.ts';
+
+const RECORDS_PER_TRANSACTION = 250;
+const SEED_IDS: string[] = [SETTINGS_ID, ...Object.values(SEED_KIND_IDS)];
+
+/** Wins over a field that nobody has edited, and loses to every edit, also one that only the server has so far. */
+const OLDEST_EDIT_TIMESTAMP = `${SEED_TIMESTAMP}/migration`;
+
+function backdateEdits(record: AnyRecord): AnyRecord {
+  const entries = Object.keys(record.fieldTimestamps).map((key) => [key, OLDEST_EDIT_TIMESTAMP]);
+  return { ...record, fieldTimestamps: Object.fromEntries(entries), versionVector: {} };
+}
+
+function mergeIntoStore(target: RecordStore, records: AnyRecord[]): Promise<void> {
+  return target.runTransaction(async (transaction) => {
+    const storedRecords = await transaction.findAnyRecordsByIds(records.map((record) => record.id));
+    const storedById = new Map(storedRecords.map((record) => [record.id, record]));
+
+    for (const record of records) {
+      const incoming = { ...(SEED_IDS.includes(record.id) ? backdateEdits(record) : record), ownerId: target.ownerId };
+      const stored = storedById.get(record.id);
+      transaction.putRecord(stored ? mergeRecords(stored, incoming) : incoming);
+      const conflict = stored && findTextConflict(stored, incoming);
+      if (conflict) transaction.putRecord(conflict);
+    }
+  });
+}
+
+async function copyDrafts(source: RecordStore, target: RecordStore): Promise<void> {
+  const drafts = await source.executeSql<{ key: string; value: string }>(
+    sql`SELECT key, value FROM local_values WHERE key GLOB 'draft/*'`,
+  );
+  for (const { key, value } of drafts)
+    await target.executeSql(sql`REPLACE INTO local_values (key, value) VALUES (${key}, ${value})`);
+}
+
+async function moveFiles(source: RecordStore, target: RecordStore, fileStore: FileStore): Promise<void> {
+  const sourceUri = await getAttachmentDirectoryUri(source, fileStore);
+  const targetUri = await getAttachmentDirectoryUri(target, fileStore);
+  for (const fileName of await fileStore.listFileNames(sourceUri))
+    await fileStore.moveFile(`${sourceUri}/${fileName}`, `${targetUri}/${fileName}`);
+}
+
+/**
+ * Adds the records, drafts and files of `source` to `target`. Where both changed a setting or a default issue kind,
+ * `target` wins. Idempotent, so an interrupted run can be repeated.
+ */
+export async function migrateLocalRecords(
+  source: RecordStore,
+  target: RecordStore,
+  fileStore: FileStore,
+  options: TaskOptions = {},
+): Promise<void> {
+  const rowIdQuery = sql`SELECT row_id FROM records ORDER BY row_id`;
+  const records: AnyRecord[] = [];
+  for await (const page of readRecordPages(source, rowIdQuery, createProgressReporter(options))) {
+    records.push(...page);
+    if (records.length >= RECORDS_PER_TRANSACTION) await mergeIntoStore(target, records.splice(0));
+  }
+  await mergeIntoStore(target, records);
+  await copyDrafts(source, target);
+  // After the records, because the cleanup at a session's start removes a file without one.
+  await moveFiles(source, target, fileStore);
+}
