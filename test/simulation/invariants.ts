@@ -5,7 +5,9 @@ import { type AnyRecord, getFieldValue, getUniquenessKey, RELATIONS } from '@tra
 import { collectTexts, type WriteHistory } from './write-history.ts';
 
 function assertNothingLost(records: AnyRecord[], history: WriteHistory) {
-  const lostTexts = history.savedTexts.difference(history.overwrittenTexts).difference(collectTexts(records));
+  const purgedIds = new Set(records.filter((record) => record.purgedAt).map((record) => record.id));
+  const savedTexts = new Set([...history.recordIdsByText].filter(([, id]) => !purgedIds.has(id)).map(([text]) => text));
+  const lostTexts = savedTexts.difference(history.overwrittenTexts).difference(collectTexts(records));
   assert.deepEqual([...lostTexts], [], `saved texts are missing: ${[...lostTexts].join(', ')}`);
 
   const lostIds = history.savedIds.difference(new Set(records.map((record) => record.id)));
@@ -13,10 +15,32 @@ function assertNothingLost(records: AnyRecord[], history: WriteHistory) {
 }
 
 function assertDeletionsRequested(recordsById: Map<string, AnyRecord>, history: WriteHistory) {
-  for (const { type, id, deleted, deletionRootId } of recordsById.values()) {
-    if (!deleted) continue;
+  for (const { type, id, deleted, deletionRootId, purgedAt } of recordsById.values()) {
+    if (!deleted || purgedAt) continue;
     const root = recordsById.get(deletionRootId ?? id);
     assert.ok(root?.deleted && history.deletedIds.has(root.id), `no user deleted ${type} ${id} or its root`);
+  }
+}
+
+function getParentIds(record: AnyRecord) {
+  if (record.type === 'text_conflicts') return [record.recordId];
+  const relations = RELATIONS.filter(({ type, onDelete }) => type === record.type && onDelete === 'cascade');
+  return relations.map(({ field }) => getFieldValue(record, field) as string);
+}
+
+function assertPurgesComplete(recordsById: Map<string, AnyRecord>, history: WriteHistory) {
+  for (const record of recordsById.values()) {
+    const name = `${record.type} ${record.id}`;
+    const isExpected =
+      history.purgedIds.has(record.id) || getParentIds(record).some((id) => recordsById.get(id)?.purgedAt);
+    assert.equal(
+      record.purgedAt !== null,
+      isExpected,
+      `${name} must be purged exactly if a user purged it or its parent`,
+    );
+    if (!isExpected) continue;
+    assert.ok(record.deleted, `the purged ${name} is not deleted`);
+    assert.doesNotMatch(JSON.stringify(record), /<text /, `the purged ${name} holds text`);
   }
 }
 
@@ -57,6 +81,7 @@ export function assertInvariants(records: AnyRecord[], history: WriteHistory) {
   const recordsById = new Map(records.map((record) => [record.id, record]));
   assertNothingLost(records, history);
   assertDeletionsRequested(recordsById, history);
+  assertPurgesComplete(recordsById, history);
   assertUniqueKeys(records);
   assertReferencesValid(recordsById);
   assertResolutionsMatchStages(records);

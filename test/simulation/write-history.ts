@@ -11,7 +11,9 @@ export function collectTexts(records: AnyRecord[]) {
 export class WriteHistory {
   readonly savedIds = new Set<string>();
   readonly deletedIds = new Set<string>();
-  readonly savedTexts = new Set<string>();
+  readonly purgedIds = new Set<string>();
+  /** The record that each text was first saved on. */
+  readonly recordIdsByText = new Map<string, string>();
   readonly overwrittenTexts = new Set<string>();
   private textCount = 0;
 
@@ -32,11 +34,13 @@ export class WriteHistory {
 
   private addWrite(previousRecords: AnyRecord[], records: AnyRecord[]) {
     const texts = collectTexts(records);
-    for (const text of texts) this.savedTexts.add(text);
     for (const text of collectTexts(previousRecords).difference(texts)) this.overwrittenTexts.add(text);
     for (const record of records) {
       this.savedIds.add(record.id);
-      if (record.deletionRootId === record.id) this.deletedIds.add(record.id);
+      if (record.purgedAt) this.purgedIds.add(record.id);
+      else if (record.deletionRootId === record.id) this.deletedIds.add(record.id);
+      for (const text of collectTexts([record]))
+        if (!this.recordIdsByText.has(text)) this.recordIdsByText.set(text, record.id);
     }
   }
 }
