@@ -35,3 +35,7 @@ test('every reference has a target', () => {
   for (const [, name] of response.body.matchAll(/"\$ref":"(?:#\/components\/schemas\/)?([^"]+)"/g))
     assert.ok(name in components.schemas, name);
 });
+
+test('an error status has its description', () => {
+  assert.equal(paths['/account'].delete.responses[410].description, 'The account does not exist on this server');
+});

@@ -9,20 +9,19 @@ import {
   WATERMARK_HEADER,
 } from '@tracker/domain';
 import type { FastifySchema } from 'fastify';
-import { createJsonSchemaTransform, createJsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
 import { SCHEMA_VERSION } from './database/migrate.ts';
 import type { App } from './dependencies.ts';
 
-const schemaRegistry = z.registry<{ id: string }>();
 const recordSchemas: z.ZodObject[] = Object.values(RECORD_SCHEMAS);
 
-const recordSchema = z.union(recordSchemas).register(schemaRegistry, { id: 'Record' });
+const recordSchema = z.union(recordSchemas).meta({ id: 'Record' });
 
 const pushedRecordSchema = z
   .union(recordSchemas.map(({ shape }) => z.strictObject({ ...shape, ownerId: z.string().optional() })))
-  .register(schemaRegistry, { id: 'PushedRecord' });
+  .meta({ id: 'PushedRecord' });
 
 const noContentSchema = z.undefined().describe('Done');
 
@@ -102,15 +101,14 @@ function describeRoute(url: string, routeSchema: FastifySchema = {}): FastifySch
 
 /** Serves `/openapi.json`, which describes the routes that are registered after this call. */
 export async function registerOpenApiRoute(app: App): Promise<void> {
-  const convertSchemas = createJsonSchemaTransform({ schemaRegistry });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Solo Tracker sync server', version: String(SCHEMA_VERSION) },
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } } },
     },
-    transform: (route) => convertSchemas({ ...route, schema: describeRoute(route.url, route.schema) }),
-    transformObject: createJsonSchemaTransformObject({ schemaRegistry }),
+    transform: (route) => jsonSchemaTransform({ ...route, schema: describeRoute(route.url, route.schema) }),
+    transformObject: jsonSchemaTransformObject,
   });
   app.get('/openapi.json', () => app.swagger());
 }

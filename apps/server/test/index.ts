@@ -1,3 +1,4 @@
+export { SCHEMA_VERSION } from '../src/database/migrate.ts';
 export * from './database-dump.ts';
 export * from './server-process.ts';
 export * from './smtp-inbox.ts';

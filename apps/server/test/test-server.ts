@@ -28,12 +28,21 @@ export async function createTemporaryDatabase() {
   return { url: getDatabaseUrl(name), dropDatabase: () => runMaintenanceQuery(`DROP DATABASE ${name} WITH (FORCE)`) };
 }
 
+interface TestServerOptions {
+  config?: Partial<AppConfig>;
+  mailer?: Mailer;
+  port?: number;
+  /** Runs in the empty database, before the migrations. */
+  initialSql?: string;
+}
+
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /** Starts the real app on a loopback port, with its own temporary database and an adjustable clock. */
-export async function startTestServer(options: { config?: Partial<AppConfig>; mailer?: Mailer; port?: number } = {}) {
+export async function startTestServer(options: TestServerOptions = {}) {
   const { url: databaseUrl, dropDatabase } = await createTemporaryDatabase();
   const database = await connectDatabase(databaseUrl);
+  if (options.initialSql) await database.pool.query(options.initialSql);
   await migrateDatabase(database);
 
   const codesByEmail = new Map<string, string>();
