@@ -35,6 +35,7 @@ const services: Services = {
   isOnline$,
   isForeground$,
   serverUrl: getServerUrl(),
+  isHttpAllowed: __DEV__,
   deviceName: getDeviceName(),
   showAlert,
   playHaptic,

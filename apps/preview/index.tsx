@@ -27,6 +27,7 @@ const services: Services = {
   isForeground$,
   // End-to-end tests pass their own server as `?server=`.
   serverUrl: new URLSearchParams(location.search).get('server') ?? 'http://localhost:3000',
+  isHttpAllowed: true,
   deviceName: 'Browser preview',
   showAlert,
   playHaptic: () => {},

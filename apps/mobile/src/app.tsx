@@ -9,6 +9,7 @@ import { Toaster } from 'sonner-native';
 
 import { useObservable } from './data/use-live-query.ts';
 import { CaptureQueueContext } from './features/capture/capture-queue-context.ts';
+import { MigrationOfferScreen, MigrationProgressScreen } from './features/sign-in/migration-screens.tsx';
 import { SignInScreen } from './features/sign-in/sign-in-screen.tsx';
 import type { Services } from './services.ts';
 import { SignedInApp } from './signed-in-app.tsx';
@@ -36,8 +37,17 @@ function observeSessionManager(services: Services): Observable<SessionManager> {
 function SessionSwitch({ sessionManager }: { sessionManager: SessionManager }): ReactNode {
   const state = useObservable(sessionManager.state$);
   if (!state) return <LoadingState />;
-  if (state.status === 'signed_out') return <SignInScreen sessionManager={sessionManager} reason={state.reason} />;
-  return <SignedInApp sessionManager={sessionManager} session={state.session} />;
+  switch (state.status) {
+    case 'signed_out':
+      return <SignInScreen sessionManager={sessionManager} reason={state.reason} />;
+    case 'migration_offered':
+      return <MigrationOfferScreen sessionManager={sessionManager} {...state} />;
+    case 'migrating':
+      return <MigrationProgressScreen fraction={state.fraction} />;
+    case 'signed_in':
+    case 'without_account':
+      return <SignedInApp sessionManager={sessionManager} session={state.session} />;
+  }
 }
 
 function SessionLoader({ services }: { services: Services }): ReactNode {

@@ -3,23 +3,11 @@ import { HttpError, NetworkError } from '@tracker/client';
 import { VALID_CODE } from '@tracker/client/test';
 
 import { launchApp, renderApp } from './render-app.tsx';
-import { enterText, findButton, pressButton, setOnline } from './user-actions.ts';
-
-const EMAIL = 'developer@example.com';
+import { requestCode, submitCode } from './sign-in-actions.ts';
+import { findButton, pressButton, setOnline } from './user-actions.ts';
 
 function createHttpError(status: number, headers = {}) {
   return new HttpError({ status, headers: new Headers(headers), text: '{}' });
-}
-
-async function requestCode() {
-  await pressButton('Sign in');
-  await enterText('E-mail address', EMAIL);
-  await pressButton('Send code');
-}
-
-async function submitCode(code: string) {
-  await enterText('Code', code);
-  await pressButton('Continue');
 }
 
 test.each([

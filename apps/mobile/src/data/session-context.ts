@@ -2,11 +2,11 @@ import type { RecordStore, Session, SessionManager } from '@tracker/client';
 import { createContext, use } from 'react';
 import type { Subject } from 'rxjs';
 
-export interface AppSession extends Session {
+export type AppSession = Session & {
   sessionManager: SessionManager;
   /** The id of each record that the user deletes on this device. */
   localDeletions$: Subject<string>;
-}
+};
 
 export const SessionContext = createContext<AppSession | null>(null);
 
@@ -20,8 +20,8 @@ export function useStore(): RecordStore {
   return useSession().store;
 }
 
-/** Returns the pull-to-refresh handler of a list. */
+/** Returns the pull-to-refresh handler of a list. It does nothing without an account. */
 export function useRefreshHandler(): () => Promise<void> {
   const { syncEngine } = useSession();
-  return () => syncEngine.syncNow();
+  return async () => syncEngine?.syncNow();
 }

@@ -158,6 +158,14 @@ describe('build configuration', () => {
     expect(getServerUrl).toThrow('EXPO_PUBLIC_SERVER_URL');
   });
 
+  test('a release build refuses a server address without TLS', () => {
+    process.env.EXPO_PUBLIC_SERVER_URL = 'http://sync.example.com';
+    const developmentFlag = jest.replaceProperty(globalThis as { __DEV__?: boolean }, '__DEV__', false);
+
+    expect(getServerUrl).toThrow('https://');
+    developmentFlag.restore();
+  });
+
   test('a device without a name is called "Phone"', () => {
     expect(getDeviceName()).toBe('Phone');
   });

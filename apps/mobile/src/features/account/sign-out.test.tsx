@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addTextAttachment } from '@tracker/client';
 import { insertIssue, VALID_CODE } from '@tracker/client/test';
 
@@ -80,7 +80,7 @@ describe('erasing', () => {
     await pressButton('Erase');
     await findButton('Sign in');
 
-    expect(device.services.fileStore.getUris()).toEqual([]);
+    await waitFor(() => expect(device.services.fileStore.getUris()).toEqual([]));
   });
 
   test('only synced records return at the next sign-in', async () => {

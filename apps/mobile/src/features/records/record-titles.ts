@@ -33,7 +33,7 @@ function getOwnTitle(record: AnyRecord): string {
 }
 
 /** For example "Journal entry". */
-export function getRecordTypeLabel({ type }: AnyRecord): string {
+export function getRecordTypeLabel({ type }: Pick<AnyRecord, 'type'>): string {
   const { singular } = RECORD_NAMES[type];
   return singular.charAt(0).toUpperCase() + singular.slice(1);
 }

@@ -7,7 +7,7 @@ import { useSession } from '../../data/session-context.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
 import type { RowAction } from '../../ui/actionable-row.tsx';
 import { useServices } from '../../ui/services-context.ts';
-import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.tsx';
 import { formatRecordCounts, RECORD_NAMES } from './record-names.ts';
 
 const RETAINED_DATA_NOTES: Partial<Record<RecordType, string>> = {
@@ -43,7 +43,7 @@ function useDeletionRunner(
 ): (title: string, ids: string[], runCommand: () => Promise<void>) => Promise<boolean> {
   const { store, localDeletions$ } = useSession();
   const { showAlert } = useServices();
-  const runWrite = useWriteRunner();
+  const runUndoableDeletion = useUndoableDeletion(type);
 
   return async (title, ids, runCommand) => {
     const countsText = formatRecordCounts(await countAllDescendants(store, type, ids));
@@ -53,7 +53,7 @@ function useDeletionRunner(
       actions: [{ label: 'Delete', value: true, isDestructive: true }],
       cancelLabel: 'Cancel',
     });
-    if (!isConfirmed || !(await runWrite(runCommand))) return false;
+    if (!isConfirmed || !(await runUndoableDeletion(ids, runCommand))) return false;
 
     for (const id of ids) localDeletions$.next(id);
     return true;

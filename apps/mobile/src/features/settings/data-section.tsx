@@ -1,5 +1,6 @@
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import Import from 'lucide-react-native/icons/import';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { useAppNavigation } from '../../navigation/route-types.ts';
@@ -14,6 +15,7 @@ export function DataSection(): ReactNode {
       <RowGroup>
         <ListRow icon={Import} title="Import issues" onPress={() => navigation.navigate('IssueImport')} />
         <ListRow icon={FileArchive} title="Backup and export" onPress={() => navigation.navigate('Backup')} />
+        <ListRow icon={Trash} title="Recently deleted" onPress={() => navigation.navigate('RecentlyDeleted')} />
       </RowGroup>
     </Section>
   );

@@ -1,37 +1,25 @@
-import type { SessionManager } from '@tracker/client';
+import type { SessionEndReason, SessionManager } from '@tracker/client';
 import { type ReactNode, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { toast } from 'sonner-native';
 
-import appIcon from '../../../assets/icon.png';
 import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
-import { Card } from '../../ui/card.tsx';
-import { Screen } from '../../ui/screen.tsx';
 import { useServices } from '../../ui/services-context.ts';
+import { ServerStep } from './server-step.tsx';
 import { getSignInFailureCause } from './sign-in-errors.ts';
+import { SignInLayout } from './sign-in-layout.tsx';
 import { CodeStep, EmailStep } from './sign-in-steps.tsx';
+import { StartStep } from './start-step.tsx';
 
-type Step = { name: 'start' } | { name: 'email'; email: string } | { name: 'code'; email: string; challengeId: string };
-
-function AppIdentity(): ReactNode {
-  return (
-    <View style={styles.identity}>
-      <Image aria-hidden source={appIcon} style={styles.logo} />
-      <AppText role="heading" variant="title">
-        Solo Tracker
-      </AppText>
-      <AppText color="textSecondary" style={styles.centered}>
-        Projects, issues and a journal for one developer. Works offline and syncs between your devices.
-      </AppText>
-    </View>
-  );
-}
+type Step =
+  | { name: 'start' | 'server' }
+  | { name: 'email'; email: string }
+  | { name: 'code'; email: string; challengeId: string };
 
 interface SignInScreenProps {
   sessionManager: SessionManager;
-  reason: 'session_expired' | null;
+  reason: SessionEndReason | null;
 }
 
 export function SignInScreen({ sessionManager, reason }: SignInScreenProps): ReactNode {
@@ -67,44 +55,37 @@ export function SignInScreen({ sessionManager, reason }: SignInScreenProps): Rea
   }
 
   return (
-    <SafeAreaView style={styles.container}>
-      <Screen contentStyle={styles.content}>
-        <AppIdentity />
-        {reason === 'session_expired' && step.name === 'start' && (
-          <Card>
-            <AppText>You were signed out. Your data is still on this device: sign in again to continue.</AppText>
-          </Card>
-        )}
-        {failureCause !== null && (
-          <View role="alert" aria-live="polite">
-            <AppText variant="bodyStrong" color="danger">
-              {"Couldn't sign in — try again"}
-            </AppText>
-            <AppText color="textSecondary">{failureCause}</AppText>
-          </View>
-        )}
-        {step.name === 'start' && (
-          <Button label="Sign in" variant="primary" onPress={() => setStep({ name: 'email', email: '' })} />
-        )}
-        {step.name === 'email' && <EmailStep initialEmail={step.email} isBusy={isBusy} onSubmit={requestCode} />}
-        {step.name === 'code' && (
-          <CodeStep
-            email={step.email}
-            isBusy={isBusy}
-            onSubmit={(code) => runRequest(() => sessionManager.verifyCode(step.challengeId, code))}
-            onResend={() => requestCode(step.email)}
-          />
-        )}
-        {step.name !== 'start' && <Button label="Back" variant="plain" onPress={showPreviousStep} />}
-      </Screen>
-    </SafeAreaView>
+    <SignInLayout
+      title="Solo Tracker"
+      message="Projects, issues and a journal for one developer. Works offline and syncs between your devices."
+    >
+      {failureCause !== null && (
+        <View role="alert" aria-live="polite">
+          <AppText variant="bodyStrong" color="danger">
+            {"Couldn't sign in — try again"}
+          </AppText>
+          <AppText color="textSecondary">{failureCause}</AppText>
+        </View>
+      )}
+      {step.name === 'start' && (
+        <StartStep
+          sessionManager={sessionManager}
+          reason={reason}
+          onSignIn={() => setStep({ name: 'email', email: '' })}
+          onChangeServer={() => setStep({ name: 'server' })}
+        />
+      )}
+      {step.name === 'server' && <ServerStep sessionManager={sessionManager} onDone={showPreviousStep} />}
+      {step.name === 'email' && <EmailStep initialEmail={step.email} isBusy={isBusy} onSubmit={requestCode} />}
+      {step.name === 'code' && (
+        <CodeStep
+          email={step.email}
+          isBusy={isBusy}
+          onSubmit={(code) => runRequest(() => sessionManager.verifyCode(step.challengeId, code))}
+          onResend={() => requestCode(step.email)}
+        />
+      )}
+      {step.name !== 'start' && <Button label="Back" variant="plain" onPress={showPreviousStep} />}
+    </SignInLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { flexGrow: 1, justifyContent: 'center' },
-  identity: { alignItems: 'center', gap: 8, marginBottom: 20 },
-  logo: { width: 72, height: 72, borderRadius: 16, marginBottom: 8 },
-  centered: { textAlign: 'center', maxWidth: 320 },
-});

@@ -19,6 +19,7 @@ import { useSyncStatus } from './use-sync-status.ts';
 const FAILURE_LABELS: Record<NonNullable<SyncStatus['failure']>, string> = {
   offline: 'Offline',
   server_error: 'Server problem',
+  server_outdated: 'Paused until the server is updated',
   device_error: "Can't sync on this device",
 };
 
@@ -36,7 +37,7 @@ export function SyncSection(): ReactNode {
   const navigation = useAppNavigation();
   const status = useSyncStatus();
   const conflictCount = useLiveQuery(observeTextConflictCount) ?? 0;
-  if (!status) return null;
+  if (!syncEngine || !status) return null;
 
   return (
     <Section title="Sync">

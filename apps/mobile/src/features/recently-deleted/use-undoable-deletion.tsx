@@ -1,0 +1,62 @@
+import { restoreRecords } from '@tracker/client';
+import type { RecordType } from '@tracker/domain';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { useStore } from '../../data/session-context.ts';
+import { Button } from '../../ui/button.tsx';
+import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { formatRecordCounts } from '../records/record-names.ts';
+import { getRecordTypeLabel } from '../records/record-titles.ts';
+import { runWithProgressToast } from './progress-toast.ts';
+
+const UNDO_DURATION_MS = 8000;
+
+/** One id, so that "Undo" always means the last deletion. */
+const UNDO_TOAST_ID = 'undo';
+
+export function dismissUndoToast(): void {
+  toast.dismiss(UNDO_TOAST_ID);
+}
+
+/** Returns a function that restores deleted records, and resolves with whether it did. */
+export function useRecordRestorer(): (rootIds: string[]) => Promise<boolean> {
+  const store = useStore();
+  const runWrite = useWriteRunner();
+  return (rootIds) => {
+    dismissUndoToast();
+    return runWrite(() => runWithProgressToast('Restoring…', () => restoreRecords(store, rootIds)));
+  };
+}
+
+type UndoableDeletion = (rootIds: string[], runCommand: () => Promise<void>) => Promise<boolean>;
+
+/** Returns a function that runs a delete command, then offers Undo. It resolves with whether it deleted. */
+export function useUndoableDeletion(type: RecordType): UndoableDeletion {
+  const runWrite = useWriteRunner();
+  const restoreRoots = useRecordRestorer();
+
+  return async (rootIds, runCommand) => {
+    if (!(await runWrite(() => runWithProgressToast('Deleting…', runCommand)))) return false;
+
+    const subject =
+      rootIds.length === 1 ? getRecordTypeLabel({ type }) : formatRecordCounts({ [type]: rootIds.length });
+    const message = `${subject} deleted`;
+    // The toast is a live region, which only Android announces.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    toast(message, {
+      id: UNDO_TOAST_ID,
+      duration: UNDO_DURATION_MS,
+      action: <Button label="Undo" variant="plain" onPress={() => restoreRoots(rootIds)} />,
+      styles: toastStyles,
+    });
+    return true;
+  };
+}
+
+// Puts the action beside the message instead of beneath it.
+const toastStyles = StyleSheet.create({
+  textContainer: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  buttons: { marginTop: -12, marginBottom: -12, marginEnd: -8 },
+});
