@@ -1,13 +1,35 @@
-import { type AnyRecord, mergeRecords, REQUIRED_SCHEMA_VERSION } from '@tracker/domain';
+import {
+  type AnyRecord,
+  deriveCascades,
+  getTargetIds,
+  mergeRecords,
+  type RecordSource,
+  REQUIRED_SCHEMA_VERSION,
+} from '@tracker/domain';
 
 import type { Fetch } from '../src/index.ts';
 import { FakeAuthApi } from './fake-auth-api.ts';
 
 export { VALID_CODE } from './fake-auth-api.ts';
 
+function getLatestRecords(changeLog: AnyRecord[]) {
+  return new Map(changeLog.map((record) => [record.id, record]));
+}
+
+function createRecordSource(records: AnyRecord[]): RecordSource {
+  return {
+    findDeletedRecords: async (type, ids) =>
+      records.filter((record) => record.type === type && record.deleted && ids.includes(record.id)),
+    findReferencingRecords: async (relation, ids) =>
+      records.filter(
+        (record) => record.type === relation.type && getTargetIds(record, relation).some((id) => ids.includes(id)),
+      ),
+  };
+}
+
 /**
- * An in-memory server for client and screen tests. It merges records but derives nothing; tests of the
- * sync rules use the real server.
+ * An in-memory server for client and screen tests. It merges records and derives cascades, but resolves no constraints;
+ * tests of the sync rules use the real server.
  */
 export class FakeServer {
   readonly authApi = new FakeAuthApi();
@@ -54,20 +76,23 @@ export class FakeServer {
     return new Response(null, { status: 204 });
   }
 
-  private applyPush(changeLog: AnyRecord[], body: string) {
+  private async applyPush(changeLog: AnyRecord[], body: string) {
     const rows: { newDocumentState: AnyRecord }[] = JSON.parse(body);
     const rejected = rows
       .map(({ newDocumentState: { id } }) => ({ id, reason: this.rejectionReasons.get(id) }))
       .filter(({ reason }) => reason !== undefined);
     if (rejected.length > 0) return new Response(JSON.stringify({ rejected }), { status: 422 });
 
-    const results = rows.map(({ newDocumentState: incoming }) => {
-      const stored = changeLog.findLast((record) => record.id === incoming.id);
-      const merged = stored ? mergeRecords(stored, incoming) : incoming;
-      changeLog.push(merged);
-      return merged;
+    const storedRecords = getLatestRecords(changeLog);
+    const directChanges = rows.map(({ newDocumentState: incoming }) => {
+      const previous = storedRecords.get(incoming.id);
+      return { previous, record: previous ? mergeRecords(previous, incoming) : incoming };
     });
-    return new Response(JSON.stringify(results));
+    const changes = await deriveCascades(createRecordSource([...storedRecords.values()]), directChanges);
+    changeLog.push(...changes.map(({ record }) => record));
+
+    const results = getLatestRecords(changeLog);
+    return new Response(JSON.stringify(directChanges.map(({ record }) => results.get(record.id))));
   }
 
   private getPage(changeLog: AnyRecord[], query: URLSearchParams) {
