@@ -50,14 +50,14 @@ for (const [title, expected] of [
   });
 }
 
-test('any title reads the same in plain text', () => {
+test('any title reads the same in plain text', async () => {
   const fragments = [...'\\`*_~[]()<>&#|@!-+=.:;"\'1a ', 'https://a.io/', 'www.a.io/', 'a@a.io', '&amp;', '---', '1. '];
   const titles = fc
     .array(fc.constantFrom(...fragments), { minLength: 1 })
     .map((parts) => parts.join('').replace(/ +/g, ' ').trim())
     .filter((title) => title !== '');
 
-  fc.assert(
+  await fc.assert(
     fc.property(titles, (title) => {
       const markdown = formatReleaseNotes([buildIssue({ title })], KINDS);
       assert.equal(convertMarkdownToPlainText(markdown), `Bug\n• ${title} (#1)`);

@@ -101,7 +101,7 @@ export function readGithubIssue(item: unknown, rowNumber: number): SourceIssue |
     description: issue.body ?? '',
     priority: '',
     kind: issue.type?.trim() ?? '',
-    labels: (issue.labels ?? []).map((label) => label.trim()).filter(Boolean),
+    labels: issue.labels ?? [],
     version: getVersion(issue),
     affectedVersion: null,
     reporter: isBot ? '' : (user?.login?.trim() ?? ''),

@@ -5,6 +5,7 @@ import {
   MAX_LABEL_LENGTH as MAX_VERSION_LABEL_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   type NewFields,
+  parseLabels,
   type Priority,
   replaceInvalidCharacters,
   type StageTransition,
@@ -141,8 +142,9 @@ export function convertSourceIssue(source: SourceIssue, versionNamesByLabel: Map
 
   const number = Number(/^(?:#|[a-z]\w*-)?(\d{1,9})(?:\.0+)?$/i.exec(source.key)?.[1]) || null;
   const title = shortenText(source.title.replace(/\s+/g, ' '), MAX_TITLE_LENGTH);
-  const kindLabel = source.kind === '' ? source.labels.find(findSeedKindId) : undefined;
-  const allLabels = [...new Set(source.labels)].filter((label) => label !== kindLabel);
+  const sourceLabels = parseLabels(source.labels.join().replaceAll('\n', ','));
+  const kindLabel = source.kind === '' ? sourceLabels.find(findSeedKindId) : undefined;
+  const allLabels = sourceLabels.filter((label) => label !== kindLabel);
   const labels = allLabels.slice(0, MAX_LABEL_COUNT).map((label) => shortenText(label, MAX_LABEL_LENGTH));
   const priority = findPriority(source.priority);
   const paragraphs = [

@@ -105,3 +105,15 @@ test('long version names with a common beginning get different labels', () => {
 
   assert.equal(new Set(issues.map((issue) => issue.version.label)).size, 2);
 });
+
+test('further affected versions are kept as labels', () => {
+  const { issues } = parseCsv('Summary,Issue key,Affects versions,Affects versions\nCrash,INV-1,1.0,1.1\n');
+
+  assert.deepEqual(issues[0].labels, ['found in 1.1']);
+});
+
+test('a comma in a GitHub label separates two labels', () => {
+  const { issues } = parseIssueFile(Buffer.from('[{"title": "Crash", "labels": ["ui, ios"]}]'), 'issues.json');
+
+  assert.deepEqual(issues[0].labels, ['ui', 'ios']);
+});

@@ -58,9 +58,8 @@ export function createRowReader(table: Table, mapping: TableMapping): (row: Tabl
     }
 
     const [versionName, ...otherVersionNames] = values.version ?? [];
-    const [affectedVersionName] = values.affectedVersion ?? [];
+    const [affectedVersionName, ...otherAffectedNames] = values.affectedVersion ?? [];
     const [kind = ''] = values.kind ?? [];
-    const labels = (values.labels ?? []).flatMap((cell) => cell.split(/[,\n]/)).map((label) => label.trim());
     return {
       ...getStatus(values, mapping),
       ...dates,
@@ -72,7 +71,7 @@ export function createRowReader(table: Table, mapping: TableMapping): (row: Tabl
       // GitLab gives every issue the type "Issue", and the kind in a label.
       kind: kind.toLowerCase() === 'issue' ? '' : kind,
       // An issue has one version, so further ones are kept as labels.
-      labels: [...labels.filter(Boolean), ...otherVersionNames],
+      labels: [...(values.labels ?? []), ...otherVersionNames, ...otherAffectedNames.map((name) => `found in ${name}`)],
       version: versionName ? { name: versionName } : null,
       affectedVersion: affectedVersionName ? { name: affectedVersionName } : null,
       reporter: values.reporter?.[0] ?? '',
