@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test';
-import type { RecordTransaction } from '@tracker/client';
+import type { RecordStore } from '@tracker/client';
 import { createEmail, startTestServer } from '@tracker/server/test';
 
 import { getLaunchOptions, PHONE_CONTEXT_OPTIONS, servePreview } from '../test/support/browser.ts';
@@ -8,7 +8,7 @@ import { seedAccount } from './seed-account.ts';
 
 /** Opens the built preview, signed in to a temporary account that holds the records of `insertRecords`. */
 export async function runOnPreviewPhone(
-  insertRecords: (transaction: RecordTransaction) => void,
+  insertRecords: (store: RecordStore) => Promise<void>,
   runSteps: (phone: PhonePage) => Promise<void>,
 ): Promise<void> {
   const preview = await servePreview();

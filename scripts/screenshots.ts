@@ -13,15 +13,18 @@ async function saveScreenshot({ page }: PhonePage, name: string, colorScheme: 'l
   await page.screenshot({ path: join(OUTPUT_DIRECTORY, `${name}.png`) });
 }
 
-await runOnPreviewPhone(insertSampleData, async (phone) => {
-  await phone.getText('Tidepool').waitFor();
-  await saveScreenshot(phone, 'projects', 'light');
-  await phone.pressButton('Tidepool');
-  await phone.pressButton('1.10');
-  await saveScreenshot(phone, 'version', 'light');
+await runOnPreviewPhone(
+  (store) => store.runTransaction(insertSampleData),
+  async (phone) => {
+    await phone.getText('Tidepool').waitFor();
+    await saveScreenshot(phone, 'projects', 'light');
+    await phone.pressButton('Tidepool');
+    await phone.pressButton('1.10');
+    await saveScreenshot(phone, 'version', 'light');
 
-  await phone.openTab('Issues');
-  await saveScreenshot(phone, 'issues', 'dark');
-  await phone.pressButton('Crash on empty config');
-  await saveScreenshot(phone, 'issue', 'dark');
-});
+    await phone.openTab('Issues');
+    await saveScreenshot(phone, 'issues', 'dark');
+    await phone.pressButton('Crash on empty config');
+    await saveScreenshot(phone, 'issue', 'dark');
+  },
+);

@@ -1,11 +1,11 @@
-import { countUnsyncedRecords, createHttpAuthApi, openSessionManager, type RecordTransaction } from '@tracker/client';
+import { countUnsyncedRecords, createHttpAuthApi, openSessionManager, type RecordStore } from '@tracker/client';
 import { createTestClientServices, getSession } from '@tracker/client/test';
 
 /** Signs in with the real client, writes the records and syncs them. Refuses an account that has projects. */
 export async function seedAccount(
   server: { url: string; codesByEmail: Map<string, string> },
   email: string,
-  insertRecords: (transaction: RecordTransaction) => void,
+  insertRecords: (store: RecordStore) => Promise<void>,
 ): Promise<void> {
   const sessionManager = await openSessionManager({
     ...createTestClientServices(),
@@ -21,7 +21,7 @@ export async function seedAccount(
     await syncEngine.syncNow();
     if ((await store.countRecords('projects')) > 0) throw new Error(`the account ${email} already has projects`);
 
-    await store.runTransaction(insertRecords);
+    await insertRecords(store);
     await syncEngine.syncNow();
     const { pendingCount, rejectedCount } = await countUnsyncedRecords(store);
     if (pendingCount + rejectedCount > 0) throw new Error(`${pendingCount + rejectedCount} records did not sync`);

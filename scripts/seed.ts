@@ -13,7 +13,7 @@ try {
   const server = await startDevelopmentServer('127.0.0.1', 0, {
     sendSignInCode: async (address, code) => void codesByEmail.set(address, code),
   });
-  await seedAccount({ url: server.url, codesByEmail }, email, insertSampleData);
+  await seedAccount({ url: server.url, codesByEmail }, email, (store) => store.runTransaction(insertSampleData));
   await server.close();
   console.log(`Added the sample projects to ${email}`);
 } catch (error) {
