@@ -1,7 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
-import type { TestContext } from 'node:test';
 
 import { TEST_CONFIG } from './test-server.ts';
 
@@ -15,8 +14,8 @@ export function createServerEnvironment(databaseUrl: string) {
   };
 }
 
-/** Runs the production entry point in a process of its own until the test ends. It has no SMTP server. */
-export async function startServerProcess(context: TestContext, databaseUrl: string) {
+/** Runs the production entry point in a process of its own until `context` ends. It has no SMTP server. */
+export async function startServerProcess(context: { after(cleanup: () => void): void }, databaseUrl: string) {
   const child = spawn(process.execPath, [join(import.meta.dirname, '../src/main.ts')], {
     env: { ...createServerEnvironment(databaseUrl), PORT: '0' },
     stdio: ['ignore', 'pipe', 'inherit'],
