@@ -10,20 +10,22 @@ declare module 'fastify' {
     ownerId: string;
     sessionId: string;
     sessionWatermark: string;
+    /** The owner's highest `synced_at`. */
+    lastSyncedAt: string;
   }
 }
 
 const RATE_WINDOW_SECONDS = 60;
 const MAX_REQUESTS_PER_WINDOW = 60_000;
 
-// One round trip finds the session, counts the request and reads the watermark.
+// One round trip finds the session, counts the request and reads the sync positions.
 const COUNT_REQUEST_STATEMENT = `
   WITH session AS (SELECT id, watermark FROM auth_sessions WHERE id = $1 AND owner_id = $2)
   INSERT INTO session_request_counts AS counts (session_id, window_index, request_count) SELECT id, $3, 1 FROM session
   ON CONFLICT (session_id) DO UPDATE SET
     window_index = excluded.window_index,
     request_count = CASE WHEN counts.window_index = excluded.window_index THEN counts.request_count + 1 ELSE 1 END
-  RETURNING request_count, (SELECT watermark FROM session)`;
+  RETURNING request_count, (SELECT watermark FROM session), (SELECT last_synced_at FROM owners WHERE id = $2)`;
 
 /** An `onRequest` hook that sets the session's properties on `request`, or answers 401, 410 or 429. */
 export type RequestAuthenticator = (request: FastifyRequest) => Promise<void>;
@@ -38,7 +40,7 @@ export function createRequestAuthenticator(
     if (!claims) throw new HttpError(401, 'access token is missing, invalid or expired');
 
     const currentSeconds = Math.floor(clock.getTime() / 1000);
-    const { rows } = await database.pool.query<{ request_count: number; watermark: Date }>({
+    const { rows } = await database.pool.query<{ request_count: number; watermark: Date; last_synced_at: Date }>({
       name: 'count_session_request',
       text: COUNT_REQUEST_STATEMENT,
       values: [claims.sessionId, claims.ownerId, Math.floor(currentSeconds / RATE_WINDOW_SECONDS)],
@@ -58,6 +60,7 @@ export function createRequestAuthenticator(
 
     request.ownerId = claims.ownerId;
     request.sessionId = claims.sessionId;
+    request.lastSyncedAt = session.last_synced_at.toISOString();
     request.sessionWatermark = session.watermark.toISOString();
   };
 }

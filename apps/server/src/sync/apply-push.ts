@@ -29,12 +29,12 @@ export function applyPush(
       await deriveCascades(ownerRecords, changes),
       new Date(currentTime).toISOString(),
     );
-    const syncedTime =
-      changedRecords.length > 0
-        ? await ownerRecords.writeRecords(changedRecords, Math.max(currentTime, lastSyncedTime))
-        : lastSyncedTime;
-    const watermark = new Date(syncedTime).toISOString();
-    await advanceSessionWatermark(client, sessionId, watermark);
+    const startTime = changedRecords.length > 0 ? Math.max(currentTime, lastSyncedTime) : lastSyncedTime;
+    const watermark = new Date(startTime + changedRecords.length).toISOString();
+    await Promise.all([
+      ownerRecords.writeRecords(changedRecords, startTime),
+      advanceSessionWatermark(client, sessionId, watermark),
+    ]);
 
     const records = [...changes.map(({ record }) => record), ...changedRecords];
     return { results: new Map(records.map((record) => [record.id, record])), watermark };

@@ -2,12 +2,13 @@ import type { ConstraintSource, IssueKind, IssueNumber, LabelConstraint, RecordL
 import { snakeCase } from 'change-case';
 import type pg from 'pg';
 
+import { runPreparedQuery } from './prepared-query.ts';
 import type { RecordTables } from './record-tables.ts';
 
 /** The queries of constraint resolution, inside a push transaction. Every statement is scoped by `owner_id`. */
 export function createConstraintSource(client: pg.PoolClient, tables: RecordTables, ownerId: string): ConstraintSource {
-  async function selectRows<Row extends pg.QueryResultRow>(text: string, ...values: unknown[]): Promise<Row[]> {
-    return (await client.query<Row>(text, [ownerId, ...values])).rows;
+  function selectRows<Row extends pg.QueryResultRow>(text: string, ...values: unknown[]): Promise<Row[]> {
+    return runPreparedQuery(client, text, [ownerId, ...values]);
   }
 
   return {

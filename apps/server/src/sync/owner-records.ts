@@ -3,7 +3,10 @@ import { snakeCase } from 'change-case';
 import type pg from 'pg';
 
 import { createAccountGoneError } from '../http-error.ts';
+import { runPreparedQuery } from './prepared-query.ts';
 import type { RecordTables } from './record-tables.ts';
+
+const RECORDS_PER_STATEMENT = 50;
 
 // The range test skips a table with one index lookup, which is the usual case for time-ordered ids. LIMIT keeps the
 // lateral subquery a primary key lookup per id, whatever the table statistics say.
@@ -50,43 +53,62 @@ export class OwnerRecords implements RecordSource {
   }
 
   findDeletedRecords(type: RecordType, ids: string[]): Promise<AnyRecord[]> {
-    return this.selectRecords(type, 'id = ANY($2::uuid[]) AND deleted', ids);
+    return this.selectRecordsByIds(type, ids, 'deleted');
   }
 
   findRecordsByIds(type: RecordType, ids: string[]): Promise<AnyRecord[]> {
-    return this.selectRecords(type, 'id = ANY($2::uuid[])', ids);
+    return this.selectRecordsByIds(type, ids, 'true');
   }
 
   findReferencingRecords({ type, field, onDelete, isArray }: Relation, targetIds: string[]): Promise<AnyRecord[]> {
-    const conditions = [isArray ? `${snakeCase(field)} && $2::uuid[]` : `${snakeCase(field)} = ANY($2::uuid[])`];
+    const conditions = [
+      isArray ? `${snakeCase(field)} && $2::uuid[]` : `${snakeCase(field)} IN (SELECT unnest($2::uuid[]))`,
+    ];
     if (onDelete === 'clear') conditions.push(`cleared_references -> '${field}' ?| $2::uuid[]::text[]`);
-    return this.selectRecords(type, `(${conditions.join(' OR ')}) ORDER BY synced_at`, targetIds);
+    return this.selectRecords(
+      `${this.buildSelect(type)} AND (${conditions.join(' OR ')}) ORDER BY synced_at`,
+      targetIds,
+    );
   }
 
-  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. Returns the last one. */
-  async writeRecords(records: AnyRecord[], startTime: number): Promise<number> {
+  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. */
+  async writeRecords(records: AnyRecord[], startTime: number): Promise<void> {
+    // In chunks, so that PostgreSQL stores one while the next is being serialized.
+    const statements: Promise<unknown>[] = [];
     let syncedTime = startTime;
     for (const [type, typeRecords] of Map.groupBy(records, (record) => record.type)) {
-      await this.client.query({
-        name: `upsert_${type}`,
-        text: this.tables[type].upsertStatement,
-        values: [JSON.stringify(typeRecords), new Date(syncedTime)],
-      });
-      syncedTime += typeRecords.length;
+      for (let startIndex = 0; startIndex < typeRecords.length; startIndex += RECORDS_PER_STATEMENT) {
+        const chunk = typeRecords.slice(startIndex, startIndex + RECORDS_PER_STATEMENT);
+        statements.push(
+          runPreparedQuery(this.client, this.tables[type].upsertStatement, [
+            JSON.stringify(chunk),
+            new Date(syncedTime),
+          ]),
+        );
+        syncedTime += chunk.length;
+      }
     }
-    await this.client.query({
-      name: 'set_last_synced_at',
-      text: 'UPDATE owners SET last_synced_at = $2 WHERE id = $1',
-      values: [this.ownerId, new Date(syncedTime)],
-    });
-    return syncedTime;
+    const ownerStatement = 'UPDATE owners SET last_synced_at = $2 WHERE id = $1';
+    await Promise.all([
+      ...statements,
+      runPreparedQuery(this.client, ownerStatement, [this.ownerId, new Date(syncedTime)]),
+    ]);
   }
 
-  private async selectRecords(type: RecordType, clause: string, ids: string[]): Promise<AnyRecord[]> {
-    const { rows } = await this.client.query<{ record: AnyRecord }>(
-      `SELECT ${this.tables[type].jsonExpression} AS record FROM ${type} WHERE owner_id = $1 AND ${clause}`,
-      [this.ownerId, ids],
+  private buildSelect(type: RecordType): string {
+    return `SELECT ${this.tables[type].jsonExpression} AS record FROM ${type} WHERE owner_id = $1`;
+  }
+
+  private selectRecordsByIds(type: RecordType, ids: string[], condition: string): Promise<AnyRecord[]> {
+    const lookup = `${this.buildSelect(type)} AND id = requested_id AND ${condition} LIMIT 1`;
+    return this.selectRecords(
+      `SELECT record FROM unnest($2::uuid[]) AS requested_id, LATERAL (${lookup}) AS stored`,
+      ids,
     );
+  }
+
+  private async selectRecords(text: string, ids: string[]): Promise<AnyRecord[]> {
+    const rows = await runPreparedQuery<{ record: AnyRecord }>(this.client, text, [this.ownerId, ids]);
     return rows.map((row) => row.record);
   }
 }

@@ -8,9 +8,10 @@ import {
   type PushBody,
   RECORD_SCHEMAS,
   RECORD_TYPES,
+  type RecordType,
   type Rejection,
 } from '@tracker/domain';
-import type * as z from 'zod';
+import * as z from 'zod';
 
 const EXTERNAL_DEVICE_ID = 'external';
 const MAX_REASON_LENGTH = 500;
@@ -18,6 +19,10 @@ const YEAR_MS = 365.25 * 24 * 3_600_000;
 
 // No edit could follow one at the end of year 9999. This limit moves with the clock, so a later edit always fits.
 const MAX_YEARS_AHEAD = 1000;
+
+const COMPILED_SCHEMAS = new Map<unknown, (typeof RECORD_SCHEMAS)[RecordType]>(
+  RECORD_TYPES.map((type) => [type, z.compile(RECORD_SCHEMAS[type])]),
+);
 
 interface PushedRecord {
   /** The fields as sent, before schema defaults and normalization. */
@@ -52,15 +57,15 @@ function isOversized(value: unknown, remainingDepth: number): boolean {
 }
 
 function parseRecord(sentValues: FieldValues, maxTimestamp: string): { record: AnyRecord } | { reason: string } {
-  const type = RECORD_TYPES.find((candidate) => candidate === sentValues.type);
-  if (!type) return { reason: `type must be one of ${RECORD_TYPES.join(', ')}` };
+  const schema = COMPILED_SCHEMAS.get(sentValues.type);
+  if (!schema) return { reason: `type must be one of ${RECORD_TYPES.join(', ')}` };
 
   // zod validates every entry before it checks the size, which takes seconds for a million entries.
-  const oversizedField = Object.keys(RECORD_SCHEMAS[type].shape).find((field) => isOversized(sentValues[field], 2));
+  const oversizedField = Object.keys(schema.shape).find((field) => isOversized(sentValues[field], 2));
   if (oversizedField)
     return { reason: `${oversizedField}: no array or map may hold over ${MAX_COLLECTION_SIZE} entries` };
 
-  const { data: record, error } = RECORD_SCHEMAS[type].safeParse(sentValues);
+  const { data: record, error } = schema.safeParse(sentValues);
   if (error) return { reason: formatRejectionReason(error) };
   if (getLatestTimestamp(record) > maxTimestamp) {
     return { reason: `updatedAt and field timestamps must be at most ${MAX_YEARS_AHEAD} years ahead of the server` };

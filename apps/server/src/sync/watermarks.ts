@@ -4,7 +4,7 @@ import type pg from 'pg';
 
 import { HttpError } from '../http-error.ts';
 
-/** Records the highest `synced_at` that the session has been told of. Must commit before the response is sent. */
+/** Records the highest `synced_at` that the session may have been told of. Must commit before the response is sent. */
 export async function advanceSessionWatermark(
   client: pg.Pool | pg.PoolClient,
   sessionId: string,
