@@ -101,6 +101,8 @@ export async function openSqliteConnection(
     await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
     // Overwrites freed space, where every earlier version of a purged text would otherwise remain.
     await database.executeScript('PRAGMA secure_delete = ON');
+    // In KiB. It holds the search text of 10,000 issues, which the default of 2 MB would read again for each keystroke.
+    await database.executeScript('PRAGMA cache_size = -32000');
     await connection.runTransaction((transaction) => applyMigrations(transaction, migrations));
   } catch (error) {
     await connection.close();
