@@ -11,8 +11,6 @@ const server = await startTestServer();
 after(() => server.close());
 beforeEach(() => server.resetRateLimits());
 
-const session = await server.signIn();
-
 const idArbitrary = fc.constantFrom(
   ...Array.from({ length: 90 }, (_, index) => `00000000-0000-7000-8000-0000000000${index + 10}`),
 );
@@ -92,8 +90,13 @@ for (const [method, url] of [
   ['POST', '/push'],
   ['GET', '/pull'],
   ['GET', '/health'],
+  ['GET', '/openapi.json'],
+  ['GET', '/auth/sessions'],
+  ['DELETE', '/auth/sessions/11111111-1111-7111-8111-111111111111'],
+  ['DELETE', '/account'],
 ]) {
   test(`no generated request to ${url} gives a 5xx`, async () => {
+    const session = await server.signIn();
     const property = fc.asyncProperty(requestArbitrary, async (request) => {
       const headers = { ...session.headers, 'content-type': 'application/json', ...request.headers };
       const response = await server.app.inject({ ...request, method, url, headers });
@@ -105,6 +108,7 @@ for (const [method, url] of [
 }
 
 test('no generated record gives a 5xx', async () => {
+  const session = await server.signIn();
   const property = fc.asyncProperty(fc.array(recordArbitrary, { minLength: 1, maxLength: 2 }), async (records) => {
     assert.ok((await session.pushRecords(records)).statusCode < 500, server.logLines.at(-1));
   });

@@ -48,16 +48,16 @@ function createStatesArbitrary(type) {
 }
 
 for (const type of Object.keys(CHANGES_BY_TYPE)) {
-  test(`merging ${type} is idempotent`, () => {
+  test(`merging ${type} is idempotent`, async () => {
     const property = fc.property(createStatesArbitrary(type), (states) => {
       const merged = states.reduce(mergeRecords);
       for (const state of [...states, merged]) assert.deepEqual(mergeRecords(merged, state), merged);
     });
 
-    fc.assert(property, OPTIONS);
+    await fc.assert(property, OPTIONS);
   });
 
-  test(`merging ${type} is independent of arrival order`, () => {
+  test(`merging ${type} is independent of arrival order`, async () => {
     const ordersArbitrary = createStatesArbitrary(type).chain((states) =>
       fc.tuple(fc.constant(states), fc.shuffledSubarray(states, { minLength: states.length })),
     );
@@ -65,6 +65,6 @@ for (const type of Object.keys(CHANGES_BY_TYPE)) {
       assert.deepEqual(shuffledStates.reduce(mergeRecords), states.reduce(mergeRecords));
     });
 
-    fc.assert(property, OPTIONS);
+    await fc.assert(property, OPTIONS);
   });
 }
