@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 import { test } from 'node:test';
 
 import { createHttpClient } from './http-client.ts';
@@ -22,5 +24,27 @@ for (const [phase, fetchResponse] of Object.entries({
     context.mock.timers.tick(1);
 
     await assert.rejects(request, { reason: 'timeout' });
+  });
+}
+
+async function startLoopbackServer(context, handleRequest) {
+  const server = createServer(handleRequest).listen(0, '127.0.0.1');
+  context.after(() => server.close().closeAllConnections());
+  await once(server, 'listening');
+  return `http://127.0.0.1:${server.address().port}`;
+}
+
+for (const status of [302, 307, 308]) {
+  test(`a request does not follow a ${status} to another server`, async (context) => {
+    const handleOtherRequest = context.mock.fn((_, response) => response.end());
+    const location = await startLoopbackServer(context, handleOtherRequest);
+    const serverUrl = await startLoopbackServer(context, (_, response) =>
+      response.writeHead(status, { location }).end(),
+    );
+    const request = { method: 'POST', path: '/auth/refresh', body: { refreshToken: 'secret' } };
+
+    await assert.rejects(createHttpClient(fetch, serverUrl).sendRequest(request), { reason: 'unreachable' });
+
+    assert.equal(handleOtherRequest.mock.callCount(), 0);
   });
 }

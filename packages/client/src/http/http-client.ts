@@ -82,6 +82,8 @@ export function createHttpClient(fetch: Fetch, serverUrl: string): HttpClient {
       const response = await fetch(`${serverUrl}${path}`, {
         method,
         signal,
+        // A 307 would send the body, with its refresh token or records, to whichever server it names.
+        redirect: 'error',
         headers: body === undefined ? headers : { ...headers, 'Content-Type': 'application/json' },
         body: JSON.stringify(body),
       });
