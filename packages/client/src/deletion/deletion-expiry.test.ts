@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { createTestClientServices, FakeServer, insertRecord, signIn, startWithoutAccount } from '../../test/index.ts';
 import { createTestSessionManager } from '../../test/test-store.ts';
-import { deleteRecord, restoreRecords } from '../index.ts';
+import { deleteRecord, openSessionManager, restoreRecords } from '../index.ts';
 
 const DAY_MS = 86_400_000;
 
@@ -85,21 +85,58 @@ test('deleting a restored record again starts a new period', async () => {
   assert.equal(await isPurged(store, id), false);
 });
 
-for (const { name, dayCounts, expected } of [
-  { name: '31 days of use purge a deletion', dayCounts: Array(31).fill(1), expected: true },
-  { name: 'a jump of the clock on day 29 purges nothing', dayCounts: [...Array(29).fill(1), 1000], expected: false },
+/** Replaces the monotonic clock. Returns a function that advances it and then moves the app to the background. */
+function mockUptime({ mock }, services) {
+  let uptimeMs = 0;
+  mock.method(performance, 'now', () => uptimeMs);
+  return async (dayCount) => {
+    uptimeMs += dayCount * DAY_MS;
+    services.isForeground$.next(false);
+    await waitForExpiry();
+  };
+}
+
+for (const { dayCount, expected } of [
+  { dayCount: 29.9, expected: false },
+  { dayCount: 30, expected: true },
 ]) {
-  test(`without an account, ${name}`, async () => {
+  test(`without an account, a deletion is ${expected ? 'purged' : 'kept'} after ${dayCount} days of uptime`, async (context) => {
     const services = createTestClientServices();
+    const advanceUptime = mockUptime(context, services);
     const store = await startWithoutAccount(await createTestSessionManager(services));
+    await advanceUptime(5);
     const id = await insertDeletedRecord(store);
 
-    for (const dayCount of dayCounts) {
-      services.clock.offsetMs += dayCount * DAY_MS;
-      services.isForeground$.next(true);
-      await waitForExpiry();
-    }
+    await advanceUptime(dayCount);
 
     assert.equal(await isPurged(store, id), expected);
   });
 }
+
+test('without an account, the uptime before a restart counts', async (context) => {
+  const services = createTestClientServices();
+  const advanceUptime = mockUptime(context, services);
+  const previousManager = await openSessionManager(services);
+  const id = await insertDeletedRecord(await startWithoutAccount(previousManager));
+  await advanceUptime(20);
+  await previousManager.close();
+  const { store } = (await createTestSessionManager(services)).state$.value.session;
+
+  await advanceUptime(10);
+
+  assert.equal(await isPurged(store, id), true);
+});
+
+test('without an account, repeated forward jumps of the device clock expire nothing', async () => {
+  const services = createTestClientServices();
+  const store = await startWithoutAccount(await createTestSessionManager(services));
+  const id = await insertDeletedRecord(store);
+
+  for (let jumpIndex = 0; jumpIndex < 40; jumpIndex++) {
+    services.clock.offsetMs += DAY_MS;
+    services.isForeground$.next(true);
+    await waitForExpiry();
+  }
+
+  assert.equal(await isPurged(store, id), false);
+});

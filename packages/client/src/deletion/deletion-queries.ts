@@ -3,6 +3,7 @@ import {
   FEATURE_BY_RECORD_TYPE,
   getTargetIds,
   isFeatureEnabled,
+  parseEditTimestamp,
   RECORD_TYPES,
   type RecordType,
   RELATIONS,
@@ -41,6 +42,10 @@ function getParentIds(record: AnyRecord): string[] {
   );
 }
 
+function getDeletedAt({ fieldTimestamps, updatedAt }: AnyRecord): string {
+  return fieldTimestamps.deleted ? parseEditTimestamp(fieldTimestamps.deleted).timestamp : updatedAt;
+}
+
 async function findListedRoots(store: RecordStore, limit: number): Promise<AnyRecord[]> {
   const settings = await getSettings(store);
   const listedTypes = RECORD_TYPES.filter((type) => {
@@ -64,7 +69,7 @@ export function observeRecentDeletions(store: RecordStore, limit: number): Obser
       const parents = getParentIds(record).flatMap((id) => parentsById.get(id) ?? []);
       return {
         record,
-        deletedAt: record.fieldTimestamps.deleted?.split('/')[0] ?? record.updatedAt,
+        deletedAt: getDeletedAt(record),
         parent: parents.find((parent) => parent.deleted) ?? parents[0] ?? null,
       };
     });

@@ -13,4 +13,4 @@ export * from './merge-records.ts';
 export * from './purge-record.ts';
 export * from './text-conflicts.ts';
 export * from './timestamp-keys.ts';
-export { getLatestTimestamp } from './version-vectors.ts';
+export { getLatestTimestamp, parseEditTimestamp } from './version-vectors.ts';

@@ -14,7 +14,7 @@ import { EmptyState } from '../../ui/status-views.tsx';
 import { DeletionRow } from './deletion-row.tsx';
 import { usePurgeConfirmation } from './use-purge-confirmation.ts';
 
-const RETENTION_TEXT = `What you delete can be restored for ${RETENTION_DAYS} days, with everything in it. After that it's erased for good.`;
+const RETENTION_TEXT = `What you delete can be restored for at least ${RETENTION_DAYS} days, with everything in it. After that it's erased for good.`;
 
 export function RecentlyDeletedScreen(): ReactNode {
   const store = useStore();
