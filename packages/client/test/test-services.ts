@@ -36,8 +36,8 @@ export function createTestClientServices(server = new FakeServer()) {
 }
 
 /** Opens a store without sync. The caller closes it, because RxDB limits the open collections of a process. */
-export function openTestStore(services: ClientServices = createTestClientServices()) {
-  return openRecordStore(services, { fileName: 'test.db', ownerId: 'owner', deviceId: 'device-a' });
+export function openTestStore(services: ClientServices = createTestClientServices(), deviceId = 'device-a') {
+  return openRecordStore(services, { fileName: 'test.db', ownerId: 'owner', deviceId });
 }
 
 export function getSession(sessionManager: SessionManager) {

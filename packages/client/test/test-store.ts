@@ -10,8 +10,8 @@ afterEach(async () => {
 });
 
 /** Opens a store that closes after the current `node:test` test. */
-export async function createTestStore(services?: ClientServices) {
-  const store = await openTestStore(services);
+export async function createTestStore(services?: ClientServices, deviceId?: string) {
+  const store = await openTestStore(services, deviceId);
   openResources.push(store);
   return store;
 }

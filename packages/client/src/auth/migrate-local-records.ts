@@ -1,11 +1,4 @@
-import {
-  type AnyRecord,
-  findTextConflict,
-  mergeRecords,
-  SEED_KIND_IDS,
-  SEED_TIMESTAMP,
-  SETTINGS_ID,
-} from '@tracker/domain';
+import { type AnyRecord, SEED_KIND_IDS, SEED_TIMESTAMP, SETTINGS_ID } from '@tracker/domain';
 import sql from 'sql-template-tag';
 
 import { getAttachmentDirectoryUri } from '../attachments/attachment-files.ts';
@@ -13,6 +6,7 @@ import type { FileStore } from '../attachments/file-store.ts';
 import { readRecordPages } from '../export/export-file.ts';
 import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { mergeIntoStore } from '../sync/merge-into-store.ts';
 
 const RECORDS_PER_TRANSACTION = 250;
 const SEED_IDS: string[] = [SETTINGS_ID, ...Object.values(SEED_KIND_IDS)];
@@ -20,24 +14,11 @@ const SEED_IDS: string[] = [SETTINGS_ID, ...Object.values(SEED_KIND_IDS)];
 /** Wins over a field that nobody has edited, and loses to every edit, also one that only the server has so far. */
 const OLDEST_EDIT_TIMESTAMP = `${SEED_TIMESTAMP}/migration`;
 
-function backdateEdits(record: AnyRecord): AnyRecord {
+function backdateSeedEdits(record: AnyRecord): AnyRecord {
+  if (!SEED_IDS.includes(record.id)) return record;
+
   const entries = Object.keys(record.fieldTimestamps).map((key) => [key, OLDEST_EDIT_TIMESTAMP]);
   return { ...record, fieldTimestamps: Object.fromEntries(entries), versionVector: {} };
-}
-
-function mergeIntoStore(target: RecordStore, records: AnyRecord[]): Promise<void> {
-  return target.runTransaction(async (transaction) => {
-    const storedRecords = await transaction.findAnyRecordsByIds(records.map((record) => record.id));
-    const storedById = new Map(storedRecords.map((record) => [record.id, record]));
-
-    for (const record of records) {
-      const incoming = { ...(SEED_IDS.includes(record.id) ? backdateEdits(record) : record), ownerId: target.ownerId };
-      const stored = storedById.get(record.id);
-      transaction.putRecord(stored ? mergeRecords(stored, incoming) : incoming);
-      const conflict = stored && findTextConflict(stored, incoming);
-      if (conflict) transaction.putRecord(conflict);
-    }
-  });
 }
 
 async function copyDrafts(source: RecordStore, target: RecordStore): Promise<void> {
@@ -68,7 +49,7 @@ export async function migrateLocalRecords(
   const rowIdQuery = sql`SELECT row_id FROM records ORDER BY row_id`;
   const records: AnyRecord[] = [];
   for await (const page of readRecordPages(source, rowIdQuery, createProgressReporter(options))) {
-    records.push(...page);
+    records.push(...page.map(backdateSeedEdits));
     if (records.length >= RECORDS_PER_TRANSACTION) await mergeIntoStore(target, records.splice(0));
   }
   await mergeIntoStore(target, records);

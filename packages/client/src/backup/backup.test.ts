@@ -64,7 +64,11 @@ test('a restore on a new phone reproduces the backed-up device', async () => {
     async (issues, types) => {
       const [source, target] = [await createDevice(openTestStore), await createDevice(openTestStore)];
       for (const [index, type] of types.entries()) {
-        const uniqueFields = { versions: { label: String(index) }, builds: { number: String(index) } };
+        const uniqueFields = {
+          versions: { label: String(index) },
+          builds: { number: String(index) },
+          issues: { number: index + 1 },
+        };
         await insertRecord(source.store, type, uniqueFields[type]);
       }
       for (const { description, files, isDeleted } of issues) {

@@ -37,7 +37,17 @@ export function SyncSection(): ReactNode {
   const navigation = useAppNavigation();
   const status = useSyncStatus();
   const conflictCount = useLiveQuery(observeTextConflictCount) ?? 0;
-  if (!syncEngine || !status) return null;
+  const conflictsRow = conflictCount > 0 && (
+    <ListRow
+      icon={GitCompareArrows}
+      title={formatCount(conflictCount, 'text conflict')}
+      subtitle="Edited on two devices"
+      onPress={() => navigation.navigate('TextConflicts')}
+    />
+  );
+  // Without an account, a restored backup can still bring conflicts.
+  if (!syncEngine) return conflictsRow && <RowGroup>{conflictsRow}</RowGroup>;
+  if (!status) return null;
 
   return (
     <Section title="Sync">
@@ -59,14 +69,7 @@ export function SyncSection(): ReactNode {
             onPress={() => navigation.navigate('SyncErrors')}
           />
         )}
-        {conflictCount > 0 && (
-          <ListRow
-            icon={GitCompareArrows}
-            title={formatCount(conflictCount, 'text conflict')}
-            subtitle="Edited on two devices"
-            onPress={() => navigation.navigate('TextConflicts')}
-          />
-        )}
+        {conflictsRow}
         <Button label="Sync now" variant="plain" isBusy={status.isSyncing} onPress={() => syncEngine.syncNow()} />
       </RowGroup>
     </Section>
