@@ -8,7 +8,7 @@ import { addTextAttachment, deleteRecord, purgeRecords, restoreRecords, saveDraf
 import { createFileSqliteDriver, insertIssue, insertRecord } from '@tracker/client/test';
 import { createEmail, dumpDatabase, startTestServer } from '@tracker/server/test';
 
-import { disconnectDevices, signInDevice, signInTwoDevices, syncDevices } from '../support/devices.ts';
+import { disconnectDevices, interceptOnce, signInDevice, signInTwoDevices, syncDevices } from '../support/devices.ts';
 
 const server = await startTestServer();
 const temporaryDirectory = mkdtempSync(join(tmpdir(), 'tracker-purge-'));
@@ -67,6 +67,29 @@ test('a synced purge leaves no text anywhere', async () => {
   for (const device of devices) assert.deepEqual(await device.findFilesWithText('second-secret'), []);
   assert.doesNotMatch(JSON.stringify(await dumpDatabase(server.database)), /second-secret/);
 });
+
+for (const [name, writeText] of Object.entries({
+  'a rejected edit': (store, issueId, description) => updateIssue(store, issueId, { description }),
+  'a rejected new child': (store, issueId, body) => insertRecord(store, 'issue_notes', { issueId, body }),
+})) {
+  test(`a purge on another device erases the text of ${name}`, async () => {
+    const email = createEmail();
+    const [deviceA, deviceB] = [await signInDeviceOnDisk(email), await signInDevice(server, email)];
+    const issue = await insertIssue(deviceB.store);
+    await syncDevices(deviceB, deviceA);
+    await disconnectDevices(deviceA);
+    await writeText(deviceA.store, issue.id, 'rejected-secret');
+    interceptOnce(deviceA, '/push', async () => new Response('', { status: 413 }));
+    await syncDevices(deviceA);
+    assert.equal((await deviceA.getStatus()).rejectedCount, 1);
+    await deleteRecord(deviceB.store, 'issues', issue.id);
+
+    await purgeRecords(deviceB.store, [issue.id]);
+    await syncDevices(deviceB, deviceA);
+
+    assert.deepEqual(await deviceA.findFilesWithText('rejected-secret'), []);
+  });
+}
 
 test('a restore includes an issue that another device added offline, with its file', async () => {
   const [deviceA, deviceB] = await signInTwoDevices(server);

@@ -8,6 +8,7 @@ import sql from 'sql-template-tag';
 import { isSameSyncedDocument, type RecordDocument } from '../store/record-document.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { pushInBatches } from './push-batches.ts';
+import { purgeRejectedCopies } from './rejected-records.ts';
 import type { SyncApi } from './sync-api.ts';
 import { requeueRecords } from './sync-commands.ts';
 import { hasPendingRecords } from './sync-queries.ts';
@@ -137,6 +138,7 @@ export class Replication {
 
     const pullNumber = ++this.startedPullCount;
     const page = await this.api.pullRecords(checkpoint);
+    await purgeRejectedCopies(this.store, page.records);
     if (page.isLast) this.lastFinalPullNumber = pullNumber;
     return { documents: page.records.map(createSyncedDocument), checkpoint: page.checkpoint };
   }

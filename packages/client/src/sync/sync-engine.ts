@@ -13,6 +13,7 @@ import {
 import { hasHttpStatus, type HttpClient, HttpError, NetworkError } from '../http/http-client.ts';
 import { getLocalValue, setLocalValue } from '../sqlite/local-values.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { deriveRejectedCascades } from './rejected-records.ts';
 import { Replication, resetReplication } from './replication.ts';
 import { ServerOutdatedError, SyncApi } from './sync-api.ts';
 import { countUnsyncedRecords, type UnsyncedCounts } from './sync-queries.ts';
@@ -137,6 +138,7 @@ export class SyncEngine {
 
     this.replication ??= new Replication(this.store, this.api);
     await this.replication.waitUntilInSync();
+    await deriveRejectedCascades(this.store);
   }
 
   private async discardReplication(): Promise<void> {

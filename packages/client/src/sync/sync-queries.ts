@@ -20,6 +20,8 @@ export interface SyncError {
 // SQLite uses a partial index only when the query repeats the index's condition.
 const UNSYNCED_RECORDS = sql`records WHERE sync_state <> 'synced'`;
 
+export const REJECTED_RECORDS = sql`${UNSYNCED_RECORDS} AND sync_state = 'rejected'`;
+
 export async function countUnsyncedRecords(reader: RecordReader): Promise<UnsyncedCounts> {
   const rows = await reader.executeSql<{ syncState: string; count: number }>(sql`
     SELECT sync_state AS syncState, count(*) AS count FROM ${UNSYNCED_RECORDS} GROUP BY sync_state`);
@@ -32,20 +34,20 @@ export async function hasPendingRecords(reader: RecordReader): Promise<boolean> 
   return rows.length > 0;
 }
 
+export async function countRejectedRecords(reader: RecordReader): Promise<number> {
+  const [row] = await reader.executeSql<{ count: number }>(sql`SELECT count(*) AS count FROM ${REJECTED_RECORDS}`);
+  return row?.count ?? 0;
+}
+
 export function observeSyncErrorCount(store: RecordStore): Observable<number> {
-  return store.observeQuery(RECORD_TYPES, async () => {
-    const [row] = await store.executeSql<{ count: number }>(
-      sql`SELECT count(*) AS count FROM ${UNSYNCED_RECORDS} AND sync_state = 'rejected'`,
-    );
-    return row?.count ?? 0;
-  });
+  return store.observeQuery(RECORD_TYPES, () => countRejectedRecords(store));
 }
 
 /** Includes deleted records, whose deletion is what the server rejected. */
 export function observeSyncErrors(store: RecordStore, limit: number): Observable<SyncError[]> {
   return store.observeQuery(RECORD_TYPES, async () => {
     const rows = await store.executeSql<{ document: string }>(
-      sql`SELECT document FROM ${UNSYNCED_RECORDS} AND sync_state = 'rejected' ORDER BY row_id LIMIT ${limit}`,
+      sql`SELECT document FROM ${REJECTED_RECORDS} ORDER BY row_id LIMIT ${limit}`,
     );
     return rows.map((row) => {
       const { record, rejectionReason = '' }: RecordDocument = JSON.parse(row.document);
