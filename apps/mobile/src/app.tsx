@@ -1,4 +1,4 @@
-import { CaptureQueue, openSessionManager, type SessionManager } from '@tracker/client';
+import { CaptureQueue, openSessionManager, type SessionManager, type SessionServices } from '@tracker/client';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -8,7 +8,7 @@ import { Observable } from 'rxjs';
 import { Toaster } from 'sonner-native';
 
 import { useObservable } from './data/use-live-query.ts';
-import { CaptureQueueContext } from './features/capture/capture-queue-context.ts';
+import { CaptureQueueContext, useCaptureQueue } from './features/capture/capture-queue-context.ts';
 import { MigrationOfferScreen, MigrationProgressScreen } from './features/sign-in/migration-screens.tsx';
 import { SignInScreen } from './features/sign-in/sign-in-screen.tsx';
 import type { Services } from './services.ts';
@@ -22,7 +22,7 @@ import { ColorsContext, useSystemColors } from './ui/theme.ts';
 const TOAST_OFFSET = 64;
 
 /** Opens the session manager on subscription and closes it on unsubscription. */
-function observeSessionManager(services: Services): Observable<SessionManager> {
+function observeSessionManager(services: SessionServices): Observable<SessionManager> {
   return new Observable((subscriber) => {
     openSessionManager(services).then(
       (sessionManager) => {
@@ -51,7 +51,10 @@ function SessionSwitch({ sessionManager }: { sessionManager: SessionManager }): 
 }
 
 function SessionLoader({ services }: { services: Services }): ReactNode {
-  const sessionManager = useObservable(useMemo(() => observeSessionManager(services), [services]));
+  const captureQueue = useCaptureQueue();
+  const sessionManager = useObservable(
+    useMemo(() => observeSessionManager({ ...services, captureQueue }), [services, captureQueue]),
+  );
   return sessionManager ? <SessionSwitch sessionManager={sessionManager} /> : <LoadingState />;
 }
 

@@ -4,5 +4,5 @@ export type { SessionEndReason } from './authenticated-client.ts';
 export * from './migrate-local-records.ts';
 export { ServerAddressError, type ServerAddressProblem } from './server-address.ts';
 export type { AccountSession, Session } from './session.ts';
-export type { SessionState } from './session-lifecycle.ts';
+export type { SessionServices, SessionState } from './session-lifecycle.ts';
 export * from './session-manager.ts';

@@ -1,6 +1,7 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { BehaviorSubject } from 'rxjs';
 
+import type { CaptureQueue } from '../capture/capture-queue.ts';
 import type { ClientServices } from '../client-services.ts';
 import type { StoreIdentity } from '../store/open-record-store.ts';
 import type { RecordCounts } from '../store/record-commands.ts';
@@ -10,6 +11,7 @@ import { type AccountSession, type LocalSession, openAccountSession, openLocalSe
 import {
   countWrittenRecords,
   eraseStoredData,
+  eraseTemporaryData,
   getAccountIdentity,
   getLocalIdentity,
   moveStoredData,
@@ -21,6 +23,11 @@ export type SessionState =
   | { status: 'migration_offered'; recordCounts: RecordCounts; hasFailed: boolean }
   | { status: 'migrating'; fraction: number }
   | { status: 'signed_in'; session: AccountSession };
+
+export interface SessionServices extends ClientServices {
+  /** Emptied when the user erases the device's data. */
+  captureQueue?: CaptureQueue;
+}
 
 type SessionEndListener = (account: Account, reason: SessionEndReason) => void;
 
@@ -35,11 +42,11 @@ export function createDeviceId({ getRandomBytes }: ClientServices): string {
 export class SessionLifecycle {
   readonly state$ = new BehaviorSubject<SessionState>({ status: 'signed_out', reason: null });
 
-  private readonly services: ClientServices;
+  private readonly services: SessionServices;
   private readonly device: DeviceStateStore;
   private readonly onSessionEnded: SessionEndListener;
 
-  constructor(services: ClientServices, device: DeviceStateStore, onSessionEnded: SessionEndListener) {
+  constructor(services: SessionServices, device: DeviceStateStore, onSessionEnded: SessionEndListener) {
     this.services = services;
     this.device = device;
     this.onSessionEnded = onSessionEnded;
@@ -54,7 +61,7 @@ export class SessionLifecycle {
     const { mode } = this.device.getState();
     switch (mode.name) {
       case 'erasing':
-        return eraseStoredData(this.services, mode.identity).finally(() => this.enterMode({ name: 'signed_out' }));
+        return this.eraseData(mode.identity).finally(() => this.enterMode({ name: 'signed_out' }));
       case 'signed_out':
         return this.publishState({ status: 'signed_out', reason: null });
       case 'account_deleted':
@@ -100,6 +107,11 @@ export class SessionLifecycle {
     const localDeviceId = storedId ?? createDeviceId(this.services);
     if (storedId === null) await this.device.saveState({ localDeviceId });
     return getLocalIdentity(localDeviceId);
+  }
+
+  private async eraseData(identity: StoreIdentity): Promise<void> {
+    await eraseStoredData(this.services, identity);
+    await eraseTemporaryData(this.services.fileStore, this.services.captureQueue);
   }
 
   private async moveData(source: StoreIdentity, target: StoreIdentity): Promise<void> {

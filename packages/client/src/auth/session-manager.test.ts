@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { filter, firstValueFrom } from 'rxjs';
 
 import {
+  createPickedFile,
   createTestClientServices,
   FakeServer,
   insertIssue,
@@ -12,7 +13,7 @@ import {
   startWithoutAccount,
 } from '../../test/index.ts';
 import { createTestSessionManager } from '../../test/test-store.ts';
-import { addTextAttachment, openSessionManager } from '../index.ts';
+import { addTextAttachment, createBackup, openSessionManager } from '../index.ts';
 
 async function createSignedInServices() {
   const services = createTestClientServices();
@@ -97,6 +98,18 @@ for (const [name, openStore] of Object.entries({
     await sessionManager.signOut({ eraseData: true });
 
     assert.deepEqual(services.fileStore.getUris(), []);
+  });
+
+  test(`erasing ${name} empties the cache directory`, async () => {
+    const services = createTestClientServices();
+    const { fileStore } = services;
+    const sessionManager = await createTestSessionManager(services);
+    await createBackup(await openStore(sessionManager), fileStore);
+    createPickedFile(fileStore);
+
+    await sessionManager.signOut({ eraseData: true });
+
+    assert.deepEqual(fileStore.getUris(fileStore.cacheDirectoryUri), []);
   });
 }
 

@@ -3,13 +3,12 @@ import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
 import { type BehaviorSubject, filter, firstValueFrom, race } from 'rxjs';
 
-import type { ClientServices } from '../client-services.ts';
 import { createHttpClient, sendDeleteRequest } from '../http/http-client.ts';
 import type { AuthApi } from './auth-api.ts';
 import type { SessionEndReason } from './authenticated-client.ts';
 import { type Account, type DeviceState, type DeviceStateStore, openDeviceStateStore } from './device-state.ts';
 import { normalizeServerUrl, verifyServer } from './server-address.ts';
-import { createDeviceId, SessionLifecycle, type SessionState } from './session-lifecycle.ts';
+import { createDeviceId, SessionLifecycle, type SessionServices, type SessionState } from './session-lifecycle.ts';
 import { getAccountIdentity, getLocalIdentity } from './stored-data.ts';
 import { loadTokens, saveTokens } from './token-storage.ts';
 
@@ -17,12 +16,12 @@ import { loadTokens, saveTokens } from './token-storage.ts';
 export class SessionManager {
   readonly state$: BehaviorSubject<SessionState>;
 
-  private readonly services: ClientServices;
+  private readonly services: SessionServices;
   private readonly device: DeviceStateStore;
   private readonly lifecycle: SessionLifecycle;
   private readonly transitionMutex = new Mutex();
 
-  constructor(services: ClientServices, device: DeviceStateStore) {
+  constructor(services: SessionServices, device: DeviceStateStore) {
     this.services = services;
     this.device = device;
     this.lifecycle = new SessionLifecycle(services, device, (account, reason) => this.endSession(account, reason));
@@ -193,7 +192,7 @@ export class SessionManager {
 }
 
 /** Resolves once the state is known. A migration that a kill interrupted goes on from there, and reports its progress. */
-export async function openSessionManager(services: ClientServices): Promise<SessionManager> {
+export async function openSessionManager(services: SessionServices): Promise<SessionManager> {
   const sessionManager = new SessionManager(services, await openDeviceStateStore(services.sqlite));
   const migrationStart$ = sessionManager.state$.pipe(filter(({ status }) => status === 'migrating'));
   await firstValueFrom(race(migrationStart$, sessionManager.restoreSession()));

@@ -2,6 +2,8 @@ import { type RecordType, SEED_TIMESTAMP } from '@tracker/domain';
 import sql from 'sql-template-tag';
 
 import { eraseStoredFiles } from '../attachments/attachment-files.ts';
+import type { FileStore } from '../attachments/file-store.ts';
+import type { CaptureQueue } from '../capture/capture-queue.ts';
 import type { ClientServices } from '../client-services.ts';
 import type { TaskOptions } from '../import/task-progress.ts';
 import { computeSha256, openRecordStore, type StoreIdentity } from '../store/open-record-store.ts';
@@ -48,6 +50,16 @@ export async function countWrittenRecords(
 export async function eraseStoredData(services: ClientServices, identity: StoreIdentity): Promise<void> {
   await runWithStore(services, identity, (store) => eraseStoredFiles(store, services.fileStore));
   await services.sqlite.deleteDatabase(identity.fileName);
+}
+
+/** Removes the user's data that belongs to no store: waiting shares, the last export, picked files and thumbnails. */
+export async function eraseTemporaryData(fileStore: FileStore, captureQueue?: CaptureQueue): Promise<void> {
+  for (const capture of captureQueue?.captures$.value ?? []) await captureQueue?.removeCapture(capture);
+
+  const { cacheDirectoryUri } = fileStore;
+  const fileNames = await fileStore.listFileNames(cacheDirectoryUri);
+  // The system keeps entries of its own there, which the app may not be allowed to remove.
+  await Promise.allSettled(fileNames.map((fileName) => fileStore.removePath(`${cacheDirectoryUri}/${fileName}`)));
 }
 
 /** Migrates one closed store into another, then removes it. After an interruption, running it again finishes it. */

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { addTextAttachment } from '@tracker/client';
 import { insertIssue } from '@tracker/client/test';
 
@@ -110,6 +110,18 @@ describe('after another device deleted the account', () => {
 
     await openIssue('Crash');
     expect(await findButton('crash.log, 9 bytes')).toBeOnTheScreen();
+  });
+
+  test('erasing the copy discards a share that is waiting', async () => {
+    const { fileStore, incomingShares$ } = device.services;
+    await findButton('Erase this copy');
+    await act(async () => incomingShares$.next({ text: 'Private report', files: [] }));
+    await waitFor(() => expect(fileStore.getUris()).toContain('file:///documents/captures.json'));
+
+    await pressButton('Erase this copy');
+    await pressButton('Erase');
+
+    await waitFor(() => expect(fileStore.getUris()).toEqual([]));
   });
 
   test('the copy can be erased', async () => {
