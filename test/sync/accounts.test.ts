@@ -4,17 +4,12 @@ import { after, test } from 'node:test';
 import { addTextAttachment, fetchAuthSessions, getStoredFileUris, revokeAuthSession } from '@tracker/client';
 import { getSession, insertIssue, startWithoutAccount } from '@tracker/client/test';
 import { createEmail, startTestServer } from '@tracker/server/test';
-import { filter, firstValueFrom } from 'rxjs';
 
 import { interceptOnce, signInDevice, signInTwoDevices, syncDevices } from '../support/devices.ts';
+import { syncUntilSignedOut } from './session-end.ts';
 
 const server = await startTestServer();
 after(() => server.close());
-
-async function syncUntilSignedOut(device) {
-  await syncDevices(device);
-  return firstValueFrom(device.sessionManager.state$.pipe(filter(({ status }) => status === 'signed_out')));
-}
 
 /** Returns a device with an issue and a file, whose account another device has deleted. */
 async function createOrphanedDevice(email = createEmail()) {

@@ -7,6 +7,7 @@ import { createEmail, dumpDatabase, restoreDatabase, startTestServer } from '@tr
 
 import { signInDevice, signInTwoDevices, syncDevices } from '../support/devices.ts';
 import { pullAllRecords } from '../support/test-device.ts';
+import { syncUntilSignedOut } from './session-end.ts';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -62,6 +63,38 @@ test('a device whose session is newer than the backup returns its records after 
   await syncDevices(device);
 
   assert.deepEqual(await session.pullDocuments('projects'), [project]);
+});
+
+/** Returns two devices that share a project, in an account that a restore has removed. */
+async function createAccountAfterBackup(email = createEmail()) {
+  const backup = await dumpDatabase(server.database);
+  const devices = await signInTwoDevices(server, email);
+  const project = await insertRecord(devices[0].store, 'projects');
+  await syncDevices(...devices);
+  for (const device of devices) device.network.isOnline = false;
+  await restoreDatabase(server.database, backup);
+  return { devices, project };
+}
+
+test('an account that is newer than the backup counts as deleted on its devices', async () => {
+  const { devices } = await createAccountAfterBackup();
+
+  for (const device of devices) assert.equal((await syncUntilSignedOut(device)).reason, 'account_deleted');
+});
+
+test('the devices of an account that is newer than the backup bring one copy into the new account', async () => {
+  const email = createEmail();
+  const { devices, project } = await createAccountAfterBackup(email);
+
+  for (const device of devices) {
+    await syncUntilSignedOut(device);
+    await device.signIn(email);
+    await device.sessionManager.acceptMigration();
+    await syncDevices(device);
+  }
+
+  const session = await server.signIn(email);
+  assert.deepEqual(await session.pullDocuments('projects'), [{ ...project, ownerId: session.ownerId }]);
 });
 
 test('a restart without a restore pushes nothing', async (context) => {
