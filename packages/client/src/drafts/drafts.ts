@@ -1,4 +1,5 @@
 import { type AnyRecord, type FieldValues, findOverwrittenText, RELATIONS } from '@tracker/domain';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { getLocalValue, removeLocalValue, setLocalValue } from '../sqlite/local-values.ts';
 import type { RecordStore } from '../store/record-store.ts';
@@ -16,6 +17,11 @@ interface StoredDraft {
 function getDraftKey(target: DraftTarget): string {
   if ('id' in target) return `draft/${target.id}`;
   return target.parentId ? `draft/new-${target.kind}/${target.parentId}` : `draft/new-${target.kind}`;
+}
+
+/** Returns a condition that holds when a new record of `kind` has a draft under the SQL expression `parentId`. */
+export function buildDraftCondition(kind: string, parentId: Sql): Sql {
+  return sql`EXISTS (SELECT 1 FROM local_values WHERE key = ${getDraftKey({ kind })} || '/' || ${parentId})`;
 }
 
 /** Returns the changed fields, without references to records that have been deleted since. Empty without a draft. */

@@ -2,6 +2,7 @@ import { type Issue, parseIssueNumber, PRIORITIES, type Stage, STAGES } from '@t
 import { firstValueFrom, type Observable, takeWhile } from 'rxjs';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
+import { buildDraftCondition } from '../drafts/drafts.ts';
 import { buildRankExpression } from '../search/rank-expression.ts';
 import { buildSearchCondition } from '../search/search-entries.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
@@ -77,7 +78,7 @@ export function observeIssueList(
       (SELECT name FROM projects WHERE id = issues.project_id) AS projectName,
       (SELECT name FROM issue_kinds WHERE id = issues.kind_id) AS kindName
     FROM page CROSS JOIN issues USING (row_id) ORDER BY ${orderBy}`;
-  return store.observeQuery(['issues', 'issue_notes', 'projects', 'issue_kinds'], () =>
+  return store.observeQuery(['issues', 'issue_notes', 'stage_changes', 'projects', 'issue_kinds'], () =>
     store.executeSql<IssueListItem>(query),
   );
 }
@@ -103,13 +104,17 @@ export function observeIssueCount(store: RecordStore, filter: IssueFilter): Obse
   );
 }
 
-/** The default project of a new issue: the unarchived one that was worked on last. Completes once there is one. */
+/**
+ * The default project of a new issue: the unarchived one that was worked on last. One with the draft of a new issue
+ * comes first, so that the editor finds that draft again. Completes once there is one.
+ */
 export function observeLastUsedProjectId(store: RecordStore): Observable<string | null> {
   return store
     .observeQuery(['projects'], async () => {
       const [project] = await store.executeSql<{ id: string }>(sql`
       SELECT id FROM projects WHERE NOT archived
-      ORDER BY coalesce((SELECT max(updated_at) FROM issues WHERE project_id = projects.id), created_at) DESC LIMIT 1`);
+      ORDER BY ${buildDraftCondition('issue', sql`projects.id`)} DESC,
+        coalesce((SELECT max(updated_at) FROM issues WHERE project_id = projects.id), created_at) DESC LIMIT 1`);
       return project?.id ?? null;
     })
     .pipe(takeWhile((projectId) => projectId === null, true));

@@ -2,14 +2,17 @@ import {
   type AnyRecord,
   getSearchableText,
   getSearchTerms,
+  type IssueNote,
   normalizeSearchText,
   type SearchableText,
   type SearchableType,
+  type StageChange,
 } from '@tracker/domain';
 import sql, { join, type Sql } from 'sql-template-tag';
 
 import { createSqlList, type SqlExecutor } from '../sqlite/sqlite-connection.ts';
 import { RecordReader } from '../store/record-reader.ts';
+import { escapeGlobPattern } from './glob-patterns.ts';
 
 // SQLite limits an expression's depth and a pattern's length, so other terms go through a slower subquery.
 const MAX_PATTERN_COUNT = 20;
@@ -19,14 +22,17 @@ export interface SearchableRecord extends SearchableText {
   record: AnyRecord;
 }
 
-/** Pairs each record of a searchable type with its text, which for an issue includes its notes. */
+/** Pairs each record of a searchable type with its text, which for an issue includes every note in its history. */
 export async function loadSearchableTexts(executor: SqlExecutor, records: AnyRecord[]): Promise<SearchableRecord[]> {
   const issues = records.filter((record) => record.type === 'issues');
   const noteBodiesByIssueId = new Map(issues.map(({ id }): [string, string[]] => [id, []]));
   if (issues.length > 0) {
+    const idList = createSqlList(issues.map(({ id }) => id));
     const notes = await executor.executeSql<{ issueId: string; body: string }>(sql`
-      SELECT issue_id AS issueId, body FROM ${createSqlList(issues.map(({ id }) => id))} AS issue
-      CROSS JOIN issue_notes ON issue_id = issue.value`);
+      SELECT issue_id AS issueId, body FROM ${idList} AS issue CROSS JOIN issue_notes ON issue_id = issue.value
+      UNION ALL
+      SELECT issue_id, note FROM ${idList} AS issue CROSS JOIN stage_changes ON issue_id = issue.value
+      WHERE note IS NOT NULL`);
     for (const { issueId, body } of notes) noteBodiesByIssueId.get(issueId)?.push(body);
   }
   return records.flatMap((record) => {
@@ -35,9 +41,15 @@ export async function loadSearchableTexts(executor: SqlExecutor, records: AnyRec
   });
 }
 
+/** True for a note, and for a stage change that has or once had one. */
+function isNoteSource(record: AnyRecord): record is IssueNote | StageChange {
+  if (record.type === 'stage_changes') return record.note !== null || 'note' in record.fieldTimestamps;
+  return record.type === 'issue_notes';
+}
+
 /** Returns the issues that own one of the notes in `records` and are not in `records` themselves. */
 async function findIssuesOfNotes(executor: SqlExecutor, records: AnyRecord[]): Promise<AnyRecord[]> {
-  const issueIds = new Set(records.flatMap((record) => (record.type === 'issue_notes' ? record.issueId : [])));
+  const issueIds = new Set(records.filter(isNoteSource).map((record) => record.issueId));
   for (const { id } of records) issueIds.delete(id);
   return issueIds.size === 0 ? [] : new RecordReader(executor).findRecordsByIds('issues', [...issueIds]);
 }
@@ -64,9 +76,9 @@ function selectPatternTerms(terms: string[]): string[] {
   return terms.filter((term) => term.length <= MAX_PATTERN_LENGTH).slice(0, MAX_PATTERN_COUNT);
 }
 
-// GLOB skips ahead with `strcspn`, which makes it faster than `instr`. Brackets make a wildcard literal.
+// GLOB skips ahead with `strcspn`, which makes it faster than `instr`.
 function buildGlobPattern(term: string): string {
-  return `*${term.replace(/[*?[]/g, '[$&]')}*`;
+  return `*${escapeGlobPattern(term)}*`;
 }
 
 /** Returns a condition on `search_entries` that holds when `terms` occur before the line break, in the title. */

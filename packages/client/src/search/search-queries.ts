@@ -75,7 +75,7 @@ export function observeSearchResults(
   onlyType: SearchableType | null,
   limit: number,
 ): Observable<SearchResult[]> {
-  return store.observeQuery([...SEARCHABLE_TYPES, 'issue_notes', 'settings'], async () => {
+  return store.observeQuery([...SEARCHABLE_TYPES, 'issue_notes', 'stage_changes', 'settings'], async () => {
     const results = await loadSearchableTexts(store, await findMatchingRecords(store, query, onlyType, limit));
     const projects = await store.executeSql<{ id: string; name: string }>(sql`SELECT id, name FROM projects`);
     return results.map((result) => {

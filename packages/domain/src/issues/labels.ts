@@ -9,7 +9,11 @@ export function isSameLabel(left: string, right: string): boolean {
 
 /** Keeps the first spelling of labels that differ only in case. */
 export function removeDuplicateLabels(labels: string[]): string[] {
-  return labels.filter((label, index) => labels.findIndex((other) => isSameLabel(label, other)) === index);
+  const labelsByLowerCase = new Map<string, string>();
+  for (const label of labels) {
+    if (!labelsByLowerCase.has(label.toLowerCase())) labelsByLowerCase.set(label.toLowerCase(), label);
+  }
+  return [...labelsByLowerCase.values()];
 }
 
 /** Splits comma-separated text into labels. */
