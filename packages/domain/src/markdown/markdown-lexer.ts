@@ -1,4 +1,4 @@
-import { Lexer, type Token, Tokenizer } from 'marked';
+import { Lexer, type Token, Tokenizer, type Tokens } from 'marked';
 
 // Lexing time grows with the count of inline delimiters, and within a paragraph with its square.
 const MAX_DELIMITERS_PER_PARAGRAPH = 300;
@@ -10,6 +10,20 @@ class LiteralTokenizer extends Tokenizer {
   override html(): undefined {}
   override tag(): undefined {}
   override def(): undefined {}
+
+  /** Several lines above `-----` or `=====` are a pasted log rather than a heading. */
+  override lheading(source: string): Tokens.Heading | undefined {
+    return this.findUnderlinedText(source)?.includes('\n') ? undefined : super.lheading(source);
+  }
+
+  /** Leaves out the underline, above which marked would end the paragraph one line early to look for a table. */
+  override paragraph(source: string): Tokens.Paragraph | undefined {
+    return super.paragraph(this.findUnderlinedText(source) ?? source);
+  }
+
+  private findUnderlinedText(source: string): string | undefined {
+    return this.rules.block.lheading.exec(source)?.[1];
+  }
 }
 
 /** Lexes one text. A paragraph that would exceed a delimiter limit becomes one `literal` token. */

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { getLeadingPages, parseMarkdown, toggleCheckbox } from './index.ts';
+import { getLeadingPages, parseMarkdown, splitIntoPages, toggleCheckbox } from './index.ts';
 
 function parseSpans(source) {
   return parseMarkdown(source).flatMap((block) => block.spans);
@@ -70,11 +70,50 @@ for (const [language, stackTrace] of [
   });
 }
 
+for (const separator of ['-----', '=====']) {
+  test(`a stack trace above the line ${separator} does not become a heading`, () => {
+    const [block] = parseMarkdown(`Error: full\n at save (a.js:1:2)\n${separator}`);
+
+    assert.equal(block.type, 'code');
+  });
+}
+
+test('one underlined line becomes a heading', () => {
+  assert.deepEqual(parseMarkdown('Steps\n====='), [{ type: 'heading', level: 1, spans: [{ text: 'Steps' }] }]);
+});
+
 test('the text before a stack trace stays a paragraph', () => {
   const [introduction] = parseMarkdown('**Again**\nError: full\n    at save (a.js:1:2)');
 
   assert.deepEqual(introduction.spans, [{ text: 'Again', isBold: true }]);
 });
+
+test('a table with more cells in a row than in its header keeps every cell', () => {
+  const source = 'Test | Condition\n--- | ---\nretry | failed || timedOut';
+
+  assert.deepEqual(parseMarkdown(source), [{ type: 'code', text: source }]);
+});
+
+test('a table can start on the line after a paragraph', () => {
+  const blockTypes = parseMarkdown('Times\n| a | b |\n| - | - |\n| 1 | 2 |\n---').map((block) => block.type);
+
+  assert.deepEqual(blockTypes, ['paragraph', 'table', 'rule']);
+});
+
+test('an escaped pipe stays inside its table cell', () => {
+  const [table] = parseMarkdown('| Condition |\n| --- |\n| a \\| b |');
+
+  assert.deepEqual(table.rows[1], [[{ text: 'a | b' }]]);
+});
+
+for (const [firstLine, expected] of [
+  ['js', 'at main'],
+  ['TypeError: x is undefined', 'TypeError: x is undefined\nat main'],
+]) {
+  test(`a fence that opens with "${firstLine}" holds ${JSON.stringify(expected)}`, () => {
+    assert.deepEqual(parseMarkdown(`~~~${firstLine}\nat main\n~~~`), [{ type: 'code', text: expected }]);
+  });
+}
 
 for (const [context, source] of [
   ['a nested list', '- [ ] same\n  - [ ] same\n    1. [?] same'],
@@ -142,3 +181,18 @@ for (const [description, text, expected] of [
     assert.equal(getLeadingPages(text, 1), expected);
   });
 }
+
+test('splitIntoPages keeps the style of a span on both of its pages', () => {
+  const leadingSpan = { text: 'a\n'.repeat(59) };
+
+  assert.deepEqual(splitIntoPages([leadingSpan, { text: 'b\nc', isBold: true }]), [
+    [leadingSpan, { text: 'b', isBold: true }],
+    [{ text: 'c', isBold: true }],
+  ]);
+});
+
+test('splitIntoPages keeps every character of a long line', () => {
+  const pageLengths = splitIntoPages([{ text: 'a'.repeat(9000) }]).map(([span]) => span.text.length);
+
+  assert.deepEqual(pageLengths, [4000, 4000, 1000]);
+});

@@ -8,6 +8,7 @@ import { splitStackTrace } from './stack-traces.ts';
 
 const MAX_NESTING_DEPTH = 6;
 const MAX_TABLE_CELL_COUNT = 400;
+const CELL_SEPARATOR_PATTERN = /(?<!\\)\|/;
 // The lexer recurses once for each quote or list marker on a line, and would overflow the call stack.
 const EXCESSIVE_NESTING_PATTERN = /^(?:[ \t]*(?:>|(?:[-+*]|\d{1,9}[.)])[ \t])){24}[^\n]*[^-*\s]/m;
 
@@ -26,8 +27,23 @@ function convertParagraph({ raw, tokens = [] }: Tokens.Paragraph | Tokens.Text):
   return spans.length > 0 ? [{ type: 'paragraph', spans }, codeBlock] : [codeBlock];
 }
 
+/** Several words after the opening fence are the first pasted line rather than the name of a language. */
+function convertCode({ lang, text }: Tokens.Code): MarkdownBlock {
+  return { type: 'code', text: lang?.includes(' ') ? `${lang}\n${text}` : text };
+}
+
+function countCells(tableLine: string): number {
+  return tableLine
+    .trim()
+    .replace(/^\||\|$/g, '')
+    .split(CELL_SEPARATOR_PATTERN).length;
+}
+
 function convertTable({ header, rows, raw }: Tokens.Table): MarkdownBlock {
-  if (header.length * (rows.length + 1) > MAX_TABLE_CELL_COUNT) return { type: 'code', text: raw.trimEnd() };
+  const isTooLarge = header.length * (rows.length + 1) > MAX_TABLE_CELL_COUNT;
+  // marked drops the cells beyond the header's last column.
+  const hasExtraCells = raw.split('\n').some((line) => countCells(line) > header.length);
+  if (isTooLarge || hasExtraCells) return { type: 'code', text: raw.trimEnd() };
   return { type: 'table', rows: [header, ...rows].map((cells) => cells.map((cell) => convertSpans(cell.tokens))) };
 }
 
@@ -42,7 +58,7 @@ function convertBlock(token: MarkedToken, checkboxes: Checkboxes, depth: number)
     case 'heading':
       return { type: 'heading', level: token.depth, spans: convertSpans(token.tokens) };
     case 'code':
-      return { type: 'code', text: token.text };
+      return convertCode(token);
     case 'blockquote':
       return { type: 'quote', blocks: convertBlocks(token.tokens, checkboxes, depth + 1) };
     case 'list':

@@ -9,6 +9,7 @@ import { CodeBlock } from './code-block.tsx';
 import { ChecklistItem, ListItem } from './list-items.tsx';
 import { MarkdownSpans } from './markdown-spans.tsx';
 import { MarkdownTable } from './markdown-table.tsx';
+import { PagedText } from './paged-text.tsx';
 
 function getItemLabel([firstBlock]: MarkdownBlock[]): string {
   return firstBlock && 'spans' in firstBlock ? firstBlock.spans.map((span) => span.text).join('') : 'Checklist item';
@@ -36,11 +37,7 @@ const Block = memo(function Block({ block }: { block: MarkdownBlock }): ReactNod
   const colors = useColors();
   switch (block.type) {
     case 'paragraph':
-      return (
-        <AppText selectable>
-          <MarkdownSpans spans={block.spans} />
-        </AppText>
-      );
+      return <PagedText spans={block.spans} />;
     case 'heading':
       return (
         <AppText role="heading" variant={block.level <= 2 ? 'headline' : 'bodyStrong'} selectable>

@@ -1,15 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { insertIssue } from '@tracker/client/test';
 
-import { renderApp } from '../../../test/render-app.tsx';
+import { createTestDevice, renderApp } from '../../../test/render-app.tsx';
 import { openIssue, pressButton, pressLink, toggleCheckbox } from '../../../test/user-actions.ts';
 
-async function openDescription(description: string) {
+async function openDescription(description: string, device = createTestDevice()) {
   const { services } = await renderApp(async (store) => {
     await insertIssue(store, { number: 14, title: 'In another project' });
     const { projectId } = await insertIssue(store, { title: 'Crash', description });
     await insertIssue(store, { projectId, number: 14, title: 'Slow export' });
-  });
+  }, device);
   await openIssue('Crash');
   return services;
 }
@@ -53,6 +53,23 @@ test('a tapped checkbox is saved in the description', async () => {
   await screen.findByRole('checkbox', { name: 'Fix', checked: true });
   await pressButton('Edit issue');
   expect(await screen.findByLabelText('Description')).toHaveDisplayValue('- [ ] Reproduce\n- [x] Fix');
+});
+
+test('a checkbox that is tapped during the save of another one keeps both', async () => {
+  const device = createTestDevice();
+  const openDatabase = jest.spyOn(device.services.sqlite, 'openDatabase');
+  await openDescription('- [ ] Reproduce\n- [ ] Fix', device);
+  const database = await openDatabase.mock.results.at(-1)?.value;
+  const { executeStatement } = database;
+  const delay = Promise.withResolvers<void>();
+  database.executeStatement = (...parameters: unknown[]) => delay.promise.then(() => executeStatement(...parameters));
+
+  await toggleCheckbox('Reproduce');
+  await toggleCheckbox('Fix');
+  await act(async () => delay.resolve());
+
+  await pressButton('Edit issue');
+  expect(await screen.findByLabelText('Description')).toHaveDisplayValue('- [x] Reproduce\n- [x] Fix');
 });
 
 const STACK_TRACE = 'TypeError: *a* is undefined\n    at Object.<anonymous> (__main__.js:1:2)';

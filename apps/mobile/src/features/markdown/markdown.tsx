@@ -8,6 +8,7 @@ import { useStore } from '../../data/session-context.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
 import { Button } from '../../ui/button.tsx';
 import { useServices } from '../../ui/services-context.ts';
+import { useOptimisticValue } from '../../ui/use-optimistic-value.ts';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { type MarkdownActions, MarkdownActionsContext } from './markdown-actions.ts';
 import { MarkdownBlocks } from './markdown-blocks.tsx';
@@ -34,11 +35,13 @@ interface MarkdownProps {
  *   />
  * </Card>
  */
-export function Markdown({ source, projectId, onChange }: MarkdownProps): ReactNode {
+export function Markdown({ source: savedSource, projectId, onChange }: MarkdownProps): ReactNode {
   const store = useStore();
   const navigation = useAppNavigation();
   const { clipboard, openUrl, playHaptic } = useServices();
   const runWrite = useWriteRunner();
+  // A second checkbox can be tapped before the first one is saved.
+  const [source, changeSource] = useOptimisticValue(savedSource, (text) => runWrite(async () => onChange?.(text)));
   const [pageCount, setPageCount] = useState(1);
   const visibleSource = useMemo(() => getLeadingPages(source, pageCount), [source, pageCount]);
   const blocks = useMemo(() => parseMarkdown(visibleSource), [visibleSource]);
@@ -64,7 +67,7 @@ export function Markdown({ source, projectId, onChange }: MarkdownProps): ReactN
       onChange &&
       ((checkbox) => {
         playHaptic('selection');
-        void runWrite(() => onChange(toggleCheckbox(source, checkbox)));
+        void changeSource(toggleCheckbox(source, checkbox));
       }),
   };
 
