@@ -1,4 +1,5 @@
-import { configure } from '@testing-library/react-native';
+import { act, configure } from '@testing-library/react-native';
+import { toast } from 'sonner-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
@@ -8,3 +9,6 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// Toasts are in a module-level store, so one would reach the next test and its timer would keep the worker running.
+afterEach(() => act(async () => void toast.dismiss()));

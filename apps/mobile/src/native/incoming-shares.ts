@@ -15,10 +15,8 @@ import { incomingUrls$ } from './links.ts';
 
 const UNREADABLE_SHARE: IncomingShare = { text: '', files: [] };
 
-// Android also gives the share type `text` to a file such as `text/csv`, whose value is its URI.
-function isFilePayload({ shareType, value }: SharePayload): boolean {
-  if (shareType === 'text') return Platform.OS === 'android' && /^content:\/\/\S+$/.test(value);
-  return shareType !== 'url';
+function isFilePayload({ shareType }: SharePayload): boolean {
+  return shareType !== 'text' && shareType !== 'url';
 }
 
 async function getSharedFiles(payloads: SharePayload[]): Promise<PickedFile[]> {

@@ -27,7 +27,7 @@ function storeShare(...payloads: object[]) {
 
 function storeFileShare() {
   if (Platform.OS === 'ios') return storeShare({ shareType: 'file', value: LIBRARY_COPY_URI, mimeType: 'text/csv' });
-  storeShare({ shareType: 'text', value: 'content://documents/7', mimeType: 'text/csv' });
+  storeShare({ shareType: 'file', value: 'content://documents/7', mimeType: 'text/csv' });
   (getResolvedSharedPayloadsAsync as jest.Mock).mockResolvedValue([
     { contentUri: 'file:/shared/my%20log.csv', originalName: 'my log.csv', contentMimeType: 'text/csv' },
   ]);
@@ -57,6 +57,12 @@ test('a shared web address is read as text, without resolving it', async () => {
 
   expect(await firstValueFrom(incomingShares$)).toEqual({ text: 'Crash\nhttps://example.com', files: [] });
   expect(getResolvedSharedPayloadsAsync).not.toHaveBeenCalled();
+});
+
+test('a shared text that is a content:// URI stays text', async () => {
+  storeShare({ shareType: 'text', value: 'content://documents/7' });
+
+  expect(await firstValueFrom(incomingShares$)).toEqual({ text: 'content://documents/7', files: [] });
 });
 
 test('a shared file is described by its cache copy', async () => {

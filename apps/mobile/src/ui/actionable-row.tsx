@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -49,8 +49,14 @@ export function ActionableRow({ label, actions, onPress, style, children }: Acti
   // The buttons mount at the first swipe, because most rows are never swiped.
   const [hasBeenSwiped, setHasBeenSwiped] = useState(false);
 
+  const resetSwipeable = useEffectEvent(() => {
+    if (!hasBeenSwiped) return;
+    swipeableRef.current?.reset();
+    // `reset` leaves the tap gesture of an open row enabled, which would cancel the row's presses.
+    swipeableRef.current?.close();
+  });
   // FlashList recycles this component for other items, which must not inherit its open state.
-  useEffect(() => swipeableRef.current?.reset(), [label]);
+  useEffect(() => resetSwipeable(), [label]);
 
   function selectSwipeAction(action: RowAction): void {
     swipeableRef.current?.close();

@@ -7,6 +7,7 @@ import { AppText } from './app-text.tsx';
 import { Icon, type IconSource } from './icon.tsx';
 import { TOUCH_TARGET_SIZE, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useOptimisticValue } from './use-optimistic-value.ts';
 
 interface ListRowProps {
   title: string;
@@ -72,19 +73,22 @@ export function ListRow({
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
-  onChange(value: boolean): void;
+  /** Resolves with false when the value was not saved. */
+  onChange(value: boolean): Promise<boolean> | void;
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactNode {
   const colors = useColors();
+  // `Switch` moves the native thumb back unless its next render has the new value.
+  const [shownValue, changeValue] = useOptimisticValue(value, onChange);
   return (
     <ListRow
       {...rowProps}
       trailing={
         <Switch
           aria-label={rowProps.title}
-          value={value}
-          onValueChange={onChange}
+          value={shownValue}
+          onValueChange={changeValue}
           trackColor={{ true: colors.accent, false: colors.textSecondary }}
           // Android's default is the teal of its base theme. On iOS a custom colour removes the thumb's shadow.
           thumbColor={Platform.OS === 'ios' ? undefined : '#FFFFFF'}

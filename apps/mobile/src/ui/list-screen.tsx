@@ -1,8 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useContentPadding } from './screen.tsx';
+import { InputScrollView, useContentPadding } from './screen.tsx';
 import { LoadingState } from './status-views.tsx';
 
 export interface CellPosition {
@@ -69,7 +68,7 @@ export function ListScreen<Item>({
       onRefresh={onRefresh && refreshList}
       // With FlashList's default, a row that is added at the top stays scrolled out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      renderScrollComponent={hasInputRow ? KeyboardAwareScrollView : undefined}
+      renderScrollComponent={hasInputRow ? InputScrollView : undefined}
       contentInsetAdjustmentBehavior="automatic"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -5,13 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './app-text.tsx';
 import { RowCell } from './card.tsx';
 import { Icon, type IconSource } from './icon.tsx';
+import { ListRow } from './list-row.tsx';
 import { SearchField } from './search-field.tsx';
 import { EmptySection } from './section.tsx';
 import { Sheet } from './sheet.tsx';
-import { SCREEN_MARGIN, TOUCH_TARGET_SIZE } from './theme.ts';
+import { SCREEN_MARGIN } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
@@ -39,18 +39,13 @@ function OptionRow({
       aria-checked={isSelected}
       label={description ? `${label}, ${description}` : label}
       onPress={onPress}
-      style={styles.row}
     >
-      {icon && <Icon source={icon} />}
-      <View style={styles.texts}>
-        <AppText variant="rowTitle">{label}</AppText>
-        {description ? (
-          <AppText variant="caption" color="textSecondary">
-            {description}
-          </AppText>
-        ) : null}
-      </View>
-      {isSelected && <Icon source={Check} color="accent" />}
+      <ListRow
+        title={label}
+        subtitle={description}
+        icon={icon}
+        trailing={isSelected && <Icon source={Check} color="accent" />}
+      />
     </Touchable>
   );
 }
@@ -135,13 +130,4 @@ export function OptionSheet<Value>({ options, ...sheetProps }: OptionSheetProps<
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
-  row: {
-    minHeight: TOUCH_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingVertical: 12,
-  },
-  texts: { flex: 1 },
 });

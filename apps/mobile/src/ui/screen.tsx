@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { type ScrollViewProps, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,19 +19,23 @@ export function useContentPadding(): ViewStyle {
   };
 }
 
+/** A scroll view that keeps the caret of its focused text input above the keyboard. */
+export function InputScrollView(props: ScrollViewProps): ReactNode {
+  return <KeyboardAwareScrollView bottomOffset={CARET_KEYBOARD_GAP} {...props} />;
+}
+
 /** A scrolling screen that owns the insets and the keyboard. Use `ListScreen` for content that can grow. */
 export function Screen({ children, contentStyle }: { children: ReactNode; contentStyle?: ViewStyle }): ReactNode {
   const padding = useContentPadding();
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={CARET_KEYBOARD_GAP}
+    <InputScrollView
       contentInsetAdjustmentBehavior="automatic"
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
       contentContainerStyle={[padding, styles.content, contentStyle]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </InputScrollView>
   );
 }
 

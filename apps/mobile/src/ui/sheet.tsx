@@ -1,5 +1,6 @@
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text.tsx';
@@ -15,6 +16,11 @@ interface SheetProps {
 /** Open while mounted: the system page sheet on iOS, and a bottom sheet over a scrim on Android. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const { background: backgroundColor } = useColors();
+  const navigation = use(NavigationContext);
+  // A share or a link can open a screen meanwhile. Android would put it beneath the sheet, and on iOS
+  // react-native-screens would dismiss the sheet without `onRequestClose`.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+
   const content = (
     <>
       <View style={styles.header}>
@@ -29,7 +35,13 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 
   if (Platform.OS === 'ios') {
     return (
-      <Modal animationType="slide" presentationStyle="pageSheet" allowSwipeDismissal onRequestClose={onClose}>
+      <Modal
+        animationType="slide"
+        presentationStyle="pageSheet"
+        supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+        allowSwipeDismissal
+        onRequestClose={onClose}
+      >
         <View style={[styles.pageSheet, { backgroundColor }]}>{content}</View>
       </Modal>
     );

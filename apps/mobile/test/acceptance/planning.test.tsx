@@ -2,12 +2,20 @@ import { screen } from '@testing-library/react-native';
 import { insertIssue, insertRecord, insertVersion, VALID_CODE } from '@tracker/client/test';
 
 import { launchApp, renderApp } from '../render-app.tsx';
-import { chooseOption, enterText, findButton, openIssue, openTab, pickOption, pressButton } from '../user-actions.ts';
+import {
+  chooseOption,
+  enterText,
+  findButton,
+  openIssue,
+  openTab,
+  openVersion,
+  pickOption,
+  pressButton,
+} from '../user-actions.ts';
 
-async function openVersion() {
+async function openTodoList() {
   await openTab('Projects');
-  await pressButton('Tidepool');
-  await pressButton('1.0');
+  await openVersion('Tidepool', '1.0');
 }
 
 describe('1. Starting empty', () => {
@@ -57,7 +65,7 @@ describe('3. Version to-do list', () => {
   test('an assigned issue appears in the to-do list', async () => {
     await assignIssueToVersion();
 
-    await openVersion();
+    await openTodoList();
 
     expect(await findButton('Crash on launch')).toBeOnTheScreen();
   });
@@ -65,7 +73,7 @@ describe('3. Version to-do list', () => {
   test('an assigned issue counts towards the progress', async () => {
     await assignIssueToVersion();
 
-    await openVersion();
+    await openTodoList();
 
     expect(await screen.findByText('0 of 1')).toBeOnTheScreen();
   });
@@ -124,7 +132,7 @@ describe('5. Closing an issue', () => {
     await chooseOption('Fixed');
     await pressButton('Save');
 
-    await openVersion();
+    await openTodoList();
 
     expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
   });

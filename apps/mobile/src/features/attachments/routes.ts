@@ -10,6 +10,7 @@ declare module '../../navigation/route-types.ts' {
 }
 
 export const attachmentRoutes: FeatureRoutes = {
+  feature: 'attachments',
   screens: { Attachments: AttachmentsScreen },
   editors: { PasteText: PasteTextScreen },
 };

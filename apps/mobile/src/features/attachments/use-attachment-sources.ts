@@ -23,8 +23,13 @@ export function useAttachmentSources(issueId: string): { sources: MenuItem[]; pr
   async function addPickedFiles(openPicker: () => Promise<PickedFile[]>): Promise<void> {
     const controller = new AbortController();
 
+    function cancelBatch(): void {
+      controller.abort();
+      showProgress('Cancelling…');
+    }
+
     function showProgress(text: string): void {
-      setProgress({ text, onCancel: () => controller.abort() });
+      setProgress({ text, onCancel: cancelBatch });
     }
 
     try {

@@ -108,6 +108,18 @@ describe('a share', () => {
     expect(await screen.findByText("Couldn't read what was shared")).toBeOnTheScreen();
   });
 
+  test('closes an open sheet', async () => {
+    const device = await renderApp(insertFixture);
+    await openTab('Issues');
+    await pressButton('Project filter');
+    await screen.findByText('All projects');
+
+    await receiveShare(device, { text: 'Crash' });
+
+    await screen.findByDisplayValue('Crash');
+    expect(screen.queryAllByText('All projects', { includeHiddenElements: true }).length).toBe(0);
+  });
+
   test('waits until the first project exists', async () => {
     await receiveShare(await renderApp(), { text: 'Crash' });
 
