@@ -17,7 +17,7 @@ async function createReportedIssue(phone: PhonePage) {
   await phone.openTab('Issues');
   await phone.pressButton('New issue');
   await phone.enterText('Title', 'Crash on launch');
-  await addReporter(phone, 'Ada', 'ada@example.com');
+  await addReporter(phone, 'Beta tester', 'beta-tester@example.com');
   await phone.pressButton('Save');
   await phone.pressButton('Crash on launch');
 }
@@ -45,5 +45,5 @@ test("an e-mail to the reporter appears in the issue's history", async ({ openPh
   await phone.pressButton('E-mail reporter');
   await phone.pressButton('Send');
 
-  await expect(phone.getText('E-mailed Ada')).toBeVisible();
+  await expect(phone.getText('E-mailed Beta tester')).toBeVisible();
 });

@@ -10,7 +10,7 @@ test("a reporter's bug goes through the whole release flow", async ({ openPhone 
     await phone.planVersion('Tidepool', '1.0');
     await phone.pressButton('Add issue');
     await phone.enterText('Title', 'Crash on launch');
-    await addReporter(phone, 'Ada', 'ada@example.com');
+    await addReporter(phone, 'Beta tester', 'beta-tester@example.com');
     await phone.pressButton('Save');
   });
 
@@ -32,8 +32,10 @@ test("a reporter's bug goes through the whole release flow", async ({ openPhone 
   });
 
   await test.step('tell the reporter', async () => {
-    await phone.pressButton('E-mail Ada');
-    await expect(phone.page.getByRole('dialog')).toContainText(/ada@example\.com.*\[Tidepool v1\.0\] Crash on launch/s);
+    await phone.pressButton('E-mail Beta tester');
+    await expect(phone.page.getByRole('dialog')).toContainText(
+      /beta-tester@example\.com.*\[Tidepool v1\.0\] Crash on launch/s,
+    );
     await phone.pressButton('Send');
     await expect(phone.getText('Everyone has been told')).toBeVisible();
     await phone.pressButton('Next');
@@ -49,6 +51,6 @@ test("a reporter's bug goes through the whole release flow", async ({ openPhone 
     await expect(phone.getControl('button', '1, App Store')).toBeVisible();
     await phone.pressButton('Crash on launch');
     await expect(phone.getText('Has the fix')).toBeVisible();
-    await expect(phone.getText('E-mailed Ada')).toBeVisible();
+    await expect(phone.getText('E-mailed Beta tester')).toBeVisible();
   });
 });

@@ -16,7 +16,7 @@ async function createFixture() {
   const clock = { getTime: () => Date.parse('2027-01-07T12:00:00.000Z') };
   const store = await createTestStore({ ...createTestClientServices(), clock });
   const { projectId, id: versionId } = await insertVersion(store, { label: '1.0' });
-  const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Ada', email: 'ada@example.com' });
+  const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Tester', email: 'tester@example.com' });
   await releaseVersion(store, versionId, { nextVersion: null });
 
   function insertFixedIssue(overrides: Partial<Issue> = {}) {
@@ -32,11 +32,11 @@ async function createFixture() {
 
 test('getReportersToNotify gives each reporter only their own issues', async () => {
   const { store, insertFixedIssue, getSummaries } = await createFixture();
-  await insertFixedIssue({ reporterId: (await insertRecord(store, 'reporters', { name: 'Grace' })).id });
+  await insertFixedIssue({ reporterId: (await insertRecord(store, 'reporters', { name: 'Customer' })).id });
   await insertFixedIssue();
   await insertFixedIssue();
 
-  assert.deepEqual(await getSummaries(), ['Ada: 2,3', 'Grace: 1']);
+  assert.deepEqual(await getSummaries(), ['Customer: 1', 'Tester: 2,3']);
 });
 
 test("getReportersToNotify drafts one message for all of a reporter's issues", async () => {
@@ -47,7 +47,7 @@ test("getReportersToNotify drafts one message for all of a reporter's issues", a
   const [notification] = await getReportersToNotify(store, versionId);
 
   assert.equal(notification?.subject, '[Tidepool v1.0] 2 issues you reported are resolved');
-  assert.match(notification.body, /^Hi Ada,.*• Crash \(#1\)\n• Hang \(#2\)/s);
+  assert.match(notification.body, /^Hi Tester,.*• Crash \(#1\)\n• Hang \(#2\)/s);
 });
 
 for (const [description, overrides] of [
@@ -78,7 +78,7 @@ for (const chainLength of [1, 2]) {
       });
     }
 
-    assert.deepEqual(await getSummaries(), [`Ada: ${issue.number}`]);
+    assert.deepEqual(await getSummaries(), [`Tester: ${issue.number}`]);
   });
 }
 
@@ -91,9 +91,9 @@ test('getReportersToNotify is empty for an unreleased version', async () => {
 });
 
 for (const [description, releasedAt, sentAt, expected] of [
-  ['earlier on the day of the release', '2027-01-07', '2027-01-07T09:00:00.000Z', ['Ada: 1']],
+  ['earlier on the day of the release', '2027-01-07', '2027-01-07T09:00:00.000Z', ['Tester: 1']],
   ['after the release', '2027-01-07', '2027-01-07T12:05:00.000Z', []],
-  ['before a backdated release', '2027-01-05', '2027-01-04T23:00:00.000Z', ['Ada: 1']],
+  ['before a backdated release', '2027-01-05', '2027-01-04T23:00:00.000Z', ['Tester: 1']],
   ['after a backdated release', '2027-01-05', '2027-01-05T09:00:00.000Z', []],
 ] as const) {
   test(`getReportersToNotify lists ${expected.length} after an e-mail ${description}`, async () => {

@@ -12,9 +12,9 @@ import {
   runRowAction,
 } from '../../../test/user-actions.ts';
 
-async function renderReportedIssue(email: string | null = 'ada@example.com') {
+async function renderReportedIssue(email: string | null = 'tester@example.com') {
   const { services } = await renderApp(async (store) => {
-    const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Ada', email });
+    const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Tester', email });
     await insertIssue(store, { reporterId, title: 'Crash' });
   });
   return services;
@@ -35,16 +35,16 @@ describe('the Reporters list', () => {
   }
 
   test.each([
-    [' grace@example.com ', 'Grace, grace@example.com'],
-    [' ', 'Grace, No e-mail address'],
+    [' customer@example.com ', 'Customer, customer@example.com'],
+    [' ', 'Customer, No e-mail address'],
   ])('a new reporter with the address "%s" is listed as "%s"', async (email, expectedLabel) => {
-    await addReporter(' Grace ', email);
+    await addReporter(' Customer ', email);
 
     expect(await findButton(expectedLabel)).toBeOnTheScreen();
   });
 
   test.each([
-    ['Grace', 'grace@', 'Enter an address like name@example.com'],
+    ['Customer', 'customer@', 'Enter an address like name@example.com'],
     [' ', '', 'Required'],
   ])('the name "%s" with the address "%s" shows "%s"', async (name, email, expectedMessage) => {
     await addReporter(name, email);
@@ -53,15 +53,15 @@ describe('the Reporters list', () => {
   });
 
   test('an edit appears in the list', async () => {
-    await runRowAction('Ada', 'Edit');
-    await enterText('Name', 'Ada Lovelace');
+    await runRowAction('Tester', 'Edit');
+    await enterText('Name', 'Beta tester');
     await pressButton('Save');
 
-    expect(await findButton('Ada Lovelace, ada@example.com')).toBeOnTheScreen();
+    expect(await findButton('Beta tester, tester@example.com')).toBeOnTheScreen();
   });
 
   test('deleting the last reporter shows the empty state', async () => {
-    await pressButton('Ada');
+    await pressButton('Tester');
     await pressButton('Edit reporter');
     await pressButton('Delete reporter');
     await pressButton('Delete');
@@ -70,7 +70,7 @@ describe('the Reporters list', () => {
   });
 
   test("a deleted reporter's issue stays without a reporter", async () => {
-    await runRowAction('Ada', 'Delete');
+    await runRowAction('Tester', 'Delete');
     await pressButton('Delete');
 
     await openIssue('Crash');
@@ -100,7 +100,7 @@ describe('e-mailing', () => {
   async function expectNoEmailLog() {
     await pressButton('Move to Data gathering');
     await screen.findByText('Moved to Data gathering');
-    expect(screen.queryByText('E-mailed Ada')).toBeNull();
+    expect(screen.queryByText('E-mailed Tester')).toBeNull();
   }
 
   test('a cancelled message is not logged', async () => {
@@ -151,20 +151,20 @@ describe('e-mailing', () => {
     test('the address can be copied', async () => {
       await pressButton('Copy address');
 
-      await waitFor(async () => expect(await services.clipboard.getText()).toBe('ada@example.com'));
+      await waitFor(async () => expect(await services.clipboard.getText()).toBe('tester@example.com'));
     });
 
     test('another mail app opens prefilled', async () => {
       await pressButton('Open another mail app');
 
-      expect(services.openUrl).toHaveBeenCalledWith('mailto:ada@example.com?subject=%5BTidepool%5D%20Crash');
+      expect(services.openUrl).toHaveBeenCalledWith('mailto:tester@example.com?subject=%5BTidepool%5D%20Crash');
     });
 
     test('a message from another mail app is logged once confirmed', async () => {
       await pressButton('Open another mail app');
       await pressButton('Yes, sent');
 
-      expect(await screen.findByText('E-mailed Ada')).toBeOnTheScreen();
+      expect(await screen.findByText('E-mailed Tester')).toBeOnTheScreen();
     });
 
     test('the lack of another mail app is shown', async () => {
@@ -182,13 +182,13 @@ test.each([
   ['e-mails', 'Can you send a log?'],
 ])("a reporter's screen shows their %s", async (_sectionName, expectedText) => {
   await renderApp(async (store) => {
-    const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Ada', email: 'ada@example.com' });
+    const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Tester', email: 'tester@example.com' });
     const { id: issueId } = await insertIssue(store, { reporterId, title: 'Crash' });
     await insertRecord(store, 'email_logs', { issueId, reporterId, subject: 'Can you send a log?' });
   });
   await openIssue('Crash');
 
-  await pressButton('Reporter, Ada');
+  await pressButton('Reporter, Tester');
   await findButton('Edit reporter');
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
