@@ -18,6 +18,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
+import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.tsx';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
@@ -35,6 +36,7 @@ interface BuildFormProps extends BuildScope {
 function BuildForm({ projectId, versionId, build, initialDeployments, choices }: BuildFormProps): ReactNode {
   const store = useStore();
   const getDeletion = useRecordDeletion('builds');
+  const runUndoableDeletion = useUndoableDeletion('deployments');
   const hasEnvironments = useFeature('environments');
   const builtAt = new Date(store.clock.getTime()).toISOString();
   const form = useEditorForm(buildFormSchema, {
@@ -45,9 +47,14 @@ function BuildForm({ projectId, versionId, build, initialDeployments, choices }:
   function saveBuild(
     { deployments, ...fields }: BuildFormValues,
     { deployments: editedDeployments = initialDeployments, ...changes }: Partial<BuildFormValues>,
-  ): Promise<Build> {
+  ): Promise<Build | boolean> {
     if (!build) return createBuild(store, fields, deployments);
-    return updateBuild(store, build.id, changes, diffDeployments(initialDeployments, editedDeployments));
+
+    const deploymentChanges = diffDeployments(initialDeployments, editedDeployments);
+    if (deploymentChanges.removedIds.length === 0) return updateBuild(store, build.id, changes, deploymentChanges);
+    return runUndoableDeletion(deploymentChanges.removedIds, async () => {
+      await updateBuild(store, build.id, changes, deploymentChanges);
+    });
   }
 
   return (

@@ -107,6 +107,17 @@ test('removing a deployment keeps the values of the next one', async () => {
   expect(await screen.findByLabelText('Note')).toHaveDisplayValue('Second try');
 });
 
+test('Undo brings back a removed deployment', async () => {
+  await openBuildEditor('88');
+  await pressButton('Remove deployment 1');
+  await saveForm();
+  await findButton('88, iOS app');
+
+  await pressButton('Undo');
+
+  expect(await findButton('88, Staging · iOS app')).toBeOnTheScreen();
+});
+
 test('a deployment that replaces a removed one starts without its note', async () => {
   await openBuildEditor('88');
 

@@ -14,6 +14,7 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Section } from '../../ui/section.tsx';
 import { EmptyState } from '../../ui/status-views.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.tsx';
 
 const GROUP_TITLES = { add: 'Add', change: 'Update', remove: 'Remove (not in this manifest)' };
 
@@ -38,6 +39,7 @@ export function DependencyChangeList({
   const store = useStore();
   const navigation = useAppNavigation();
   const runWrite = useWriteRunner();
+  const runUndoableDeletion = useUndoableDeletion('dependencies');
   const isSavingRef = useRef(false);
   const [selectedChanges, setSelectedChanges] = useState(() => new Set(changes.filter((change) => change.isSuggested)));
 
@@ -47,10 +49,20 @@ export function DependencyChangeList({
     setSelectedChanges(nextChanges);
   }
 
+  function applyChanges(): Promise<void> {
+    return applyDependencyChanges(store, projectId, [...selectedChanges]);
+  }
+
   async function saveChanges(): Promise<void> {
     if (isSavingRef.current) return;
     isSavingRef.current = true;
-    if (await runWrite(() => applyDependencyChanges(store, projectId, [...selectedChanges]))) navigation.goBack();
+    const removedIds = [...selectedChanges].flatMap((change) =>
+      change.action === 'remove' ? change.dependency.id : [],
+    );
+    const isSaved = await (removedIds.length > 0
+      ? runUndoableDeletion(removedIds, applyChanges)
+      : runWrite(applyChanges));
+    if (isSaved) navigation.goBack();
     else isSavingRef.current = false;
   }
 

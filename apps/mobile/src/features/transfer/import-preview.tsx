@@ -6,6 +6,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 
+import { useFeature } from '../../data/settings-context.ts';
 import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card, RowCell, RowGroup } from '../../ui/card.tsx';
@@ -21,6 +22,7 @@ import { formatRecordCounts } from '../records/record-names.ts';
 import { useStageNames } from '../stages/stage-styles.ts';
 import { MappingEditor } from './mapping-editor.tsx';
 import { createPreviewItems } from './preview-items.ts';
+import { suggestProjectName } from './suggest-project-name.ts';
 import { getTransferErrorMessage } from './transfer-errors.ts';
 import { type ImportPreviewData, useImportPlan } from './use-import-plan.ts';
 
@@ -30,6 +32,10 @@ const targetSchema = z.object({ project: z.string(), name: projectFieldsSchema.s
 
 function ImportSummary({ preview, onImport }: { preview: ImportPreviewData; onImport(): void }): ReactNode {
   const { plannedIssues, existingIssues, skippedRows, renumberedCount, recordCounts } = preview;
+  const hasVersions = useFeature('versions');
+  const visibleCounts = Object.fromEntries(
+    Object.entries(recordCounts).filter(([type]) => hasVersions || type !== 'versions'),
+  );
   const remarks = joinDetails(
     renumberedCount > 0 && `${renumberedCount} renumbered`,
     existingIssues.length > 0 && `${existingIssues.length} imported before`,
@@ -38,7 +44,7 @@ function ImportSummary({ preview, onImport }: { preview: ImportPreviewData; onIm
   return (
     <Card>
       <AppText variant="rowTitle">
-        {plannedIssues.length > 0 ? `Creates ${formatRecordCounts(recordCounts)}` : 'No new issues in this file'}
+        {plannedIssues.length > 0 ? `Creates ${formatRecordCounts(visibleCounts)}` : 'No new issues in this file'}
       </AppText>
       {remarks !== '' && <AppText color="textSecondary">{remarks}</AppText>}
       {plannedIssues.length > 0 && (
@@ -56,12 +62,13 @@ interface ImportPreviewProps {
 
 export function ImportPreview({ fileName, initialFile, onImport }: ImportPreviewProps): ReactNode {
   const getStageName = useStageNames();
+  const hasVersions = useFeature('versions');
   const projectOptions = useProjectOptions();
   const [file, setFile] = useState(initialFile);
   const [isMappingOpen, setIsMappingOpen] = useState(false);
   const form = useEditorForm(targetSchema, {
     project: NEW_PROJECT,
-    name: fileName.replace(/(?<=.)\.\w+$/, '').slice(0, 80),
+    name: suggestProjectName(fileName, initialFile),
   });
   const selectedProject = useWatch({ control: form.control, name: 'project' });
   const projectId = selectedProject === NEW_PROJECT ? null : selectedProject;
@@ -119,7 +126,7 @@ export function ImportPreview({ fileName, initialFile, onImport }: ImportPreview
   );
   return (
     <ListScreen
-      items={error ? [] : preview && createPreviewItems(preview, getStageName)}
+      items={error ? [] : preview && createPreviewItems(preview, { getStageName, hasVersions })}
       getKey={(item) => item.key}
       getGroupKey={(item) => item.group}
       renderItem={({ group, title, subtitle }, position) => (

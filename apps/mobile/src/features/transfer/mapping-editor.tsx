@@ -6,10 +6,18 @@ import {
   type Table,
   type TableMapping,
 } from '@tracker/client';
-import { RESOLUTIONS, STAGES, type StageTransition } from '@tracker/domain';
+import {
+  type Feature,
+  isFeatureEnabled,
+  RESOLUTIONS,
+  type Settings,
+  STAGES,
+  type StageTransition,
+} from '@tracker/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useSettings } from '../../data/settings-context.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowCell } from '../../ui/card.tsx';
 import { getFirstLine } from '../../ui/format.ts';
@@ -39,6 +47,12 @@ const COLUMN_LABELS: Record<IssueColumn, string> = {
   createdAt: 'Date created',
   updatedAt: 'Date updated',
   closedAt: 'Date closed',
+};
+
+const FEATURE_BY_COLUMN: Partial<Record<IssueColumn, Feature>> = {
+  version: 'versions',
+  affectedVersion: 'versions',
+  labels: 'labels',
 };
 
 const DATE_ORDERS: [DateOrder | null, string][] = [
@@ -76,15 +90,22 @@ function getColumnLabel(column: IssueColumn | null | undefined): string {
   return column ? COLUMN_LABELS[column] : 'Leave out';
 }
 
-function createColumnRows({ headers, rows }: Table, mapping: TableMapping): MappingRow[] {
-  return headers.map((header, index) => ({
+function isColumnVisible(settings: Settings, column: IssueColumn | null | undefined): boolean {
+  const feature = column && FEATURE_BY_COLUMN[column];
+  return !feature || isFeatureEnabled(settings, feature);
+}
+
+/** A column of a feature that is off has no row, and is still imported. */
+function createColumnRows({ headers, rows }: Table, mapping: TableMapping, settings: Settings): MappingRow[] {
+  const visibleColumns = ISSUE_COLUMNS.filter((column) => isColumnVisible(settings, column));
+  const columnRows = headers.map((header, index) => ({
     key: `column ${index}`,
     group: 'Columns',
     title: header || `Column ${index + 1}`,
     subtitle: getFirstLine(rows[0]?.cells[index] ?? ''),
     selectedLabel: getColumnLabel(mapping.columns[index]),
     getChoices: () =>
-      [null, ...ISSUE_COLUMNS].map((column) => ({
+      [null, ...visibleColumns].map((column) => ({
         label: getColumnLabel(column),
         mapping: {
           ...mapping,
@@ -92,6 +113,7 @@ function createColumnRows({ headers, rows }: Table, mapping: TableMapping): Mapp
         },
       })),
   }));
+  return columnRows.filter((_row, index) => isColumnVisible(settings, mapping.columns[index]));
 }
 
 interface MappingEditorProps {
@@ -102,6 +124,7 @@ interface MappingEditorProps {
 }
 
 export function MappingEditor({ table, mapping, onChange, onClose }: MappingEditorProps): ReactNode {
+  const settings = useSettings();
   const getStageName = useStageNames();
   const [openRow, setOpenRow] = useState<MappingRow | null>(null);
   const statusMappings = useMemo(() => getStatusMappings(table, mapping), [table, mapping]);
@@ -122,7 +145,7 @@ export function MappingEditor({ table, mapping, onChange, onClose }: MappingEdit
   return (
     <>
       <ListScreen
-        items={[createDateOrderRow(mapping), ...statusRows, ...createColumnRows(table, mapping)]}
+        items={[createDateOrderRow(mapping), ...statusRows, ...createColumnRows(table, mapping, settings)]}
         getKey={(row) => row.key}
         getGroupKey={(row) => row.group}
         renderItem={(row, position) => (

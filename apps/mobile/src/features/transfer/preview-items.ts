@@ -28,7 +28,7 @@ export function formatStatus({ stage, resolution }: StageTransition, getStageNam
 /** Skipped rows come first, so that they are seen in a long file too. */
 export function createPreviewItems(
   { skippedRows, plannedIssues, existingIssues }: ImportPreviewData,
-  getStageName: (stage: Stage) => string,
+  { getStageName, hasVersions }: { getStageName(stage: Stage): string; hasVersions: boolean },
 ): PreviewItem[] {
   return [
     ...skippedRows.map(({ rowNumber, reason, value }) => ({
@@ -41,7 +41,7 @@ export function createPreviewItems(
       key: issue.importKey,
       group: 'New issues',
       title: issue.title,
-      subtitle: joinDetails(`#${number}`, formatStatus(issue, getStageName), issue.version?.label),
+      subtitle: joinDetails(`#${number}`, formatStatus(issue, getStageName), hasVersions && issue.version?.label),
     })),
     ...existingIssues.map(({ importKey, title }) => ({ key: importKey, group: 'Imported before', title })),
   ];

@@ -1,8 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { setFeatureEnabled } from '@tracker/client';
 import { createPickedFile, insertIssue, insertRecord } from '@tracker/client/test';
 
 import { renderApp, type TestDevice } from '../../../test/render-app.tsx';
-import { findButton, openTab, pickOption, pressButton, queryButton, saveForm } from '../../../test/user-actions.ts';
+import {
+  findButton,
+  openTab,
+  pickOption,
+  pressButton,
+  queryButton,
+  saveForm,
+  toggleCheckbox,
+  waitUntilAbsent,
+} from '../../../test/user-actions.ts';
 
 function offerFile({ services }: TestDevice, fileName: string, content: string | Uint8Array) {
   const file = createPickedFile(services.fileStore, { fileName });
@@ -17,8 +27,11 @@ async function getSharedFile({ services }: TestDevice) {
 }
 
 describe('issue import', () => {
-  async function chooseIssueFile(content: string, fileName = 'Backlog.csv') {
-    const device = await renderApp((store) => insertRecord(store, 'projects', { name: 'Tidepool' }));
+  async function chooseIssueFile(content: string, { fileName = 'Backlog.csv', hasVersions = true } = {}) {
+    const device = await renderApp(async (store) => {
+      await insertRecord(store, 'projects', { name: 'Tidepool' });
+      await setFeatureEnabled(store, 'versions', hasVersions);
+    });
     offerFile(device, fileName, content);
     await openTab('Settings');
     await pressButton('Import issues');
@@ -72,8 +85,33 @@ describe('issue import', () => {
     expect(await screen.findByText('#1 · Testing')).toBeOnTheScreen();
   });
 
+  test("a GitHub export suggests the repository's name for the project", async () => {
+    const issue = { title: 'Crash', url: 'https://github.com/example/logsift/issues/7' };
+
+    await chooseIssueFile(JSON.stringify([issue]), { fileName: 'issues.json' });
+
+    expect(await screen.findByLabelText('Project name')).toHaveDisplayValue('logsift');
+  });
+
+  describe('while versions are off', () => {
+    beforeEach(() => chooseIssueFile('Title,Milestone\nCrash,1.5\n', { hasVersions: false }));
+
+    test('the preview shows no version', async () => {
+      await findButton('Import 1 issue');
+
+      expect(screen.queryByText(/version|1\.5/i)).toBeNull();
+    });
+
+    test('the mapping has no version column', async () => {
+      await pressButton('Columns, statuses and dates');
+      await findButton('Title');
+
+      expect(queryButton('Milestone')).toBeNull();
+    });
+  });
+
   test('an unreadable file is refused with its cause', async () => {
-    await chooseIssueFile('[{"title": "Cra', 'issues.json');
+    await chooseIssueFile('[{"title": "Cra', { fileName: 'issues.json' });
 
     expect(await screen.findByText(/^This isn't valid JSON, or it is cut off/)).toBeOnTheScreen();
   });
@@ -118,6 +156,24 @@ describe('dependency import', () => {
     await pressButton('package.json');
 
     expect(await screen.findByRole('checkbox', { name: /^jest/ })).not.toBeChecked();
+  });
+
+  test('Undo brings back a removed dependency', async () => {
+    const device = await renderApp(async (store) => {
+      const { id: projectId } = await insertRecord(store, 'projects', { name: 'Tidepool' });
+      await insertRecord(store, 'dependencies', { projectId, name: 'moment' });
+    });
+    offerFile(device, 'package.json', MANIFEST);
+    await pressButton('Tidepool');
+    await pressButton('Import dependencies');
+    await pressButton('Choose a file');
+    await toggleCheckbox('moment');
+    await saveForm();
+    await waitUntilAbsent('moment');
+
+    await pressButton('Undo');
+
+    expect(await findButton('moment')).toBeOnTheScreen();
   });
 
   test('saving a picked manifest adds only the ticked entries', async () => {
