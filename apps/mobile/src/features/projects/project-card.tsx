@@ -34,6 +34,17 @@ function ProjectAvatar({ id, name }: { id: string; name: string }): ReactNode {
   );
 }
 
+function OpenCount({ text }: { text: string }): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Icon source={CircleDot} size={14} />
+      <AppText variant="caption" color="textSecondary">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 interface ProjectCardProps {
   project: ProjectSummary;
   isArchived: boolean;
@@ -64,6 +75,7 @@ export const ProjectCard = memo(function ProjectCard(props: ProjectCardProps): R
   const upcomingVersion = hasVersions ? project.upcomingVersion : null;
   const description = getFirstLine(project.description);
   const openText = `${project.openIssueCount} open`;
+  const hasFooter = currentLabel !== null;
 
   return (
     <View style={styles.card}>
@@ -85,22 +97,23 @@ export const ProjectCard = memo(function ProjectCard(props: ProjectCardProps): R
               </AppText>
             )}
           </View>
-          {currentLabel !== null && (
+          {currentLabel === null ? (
+            <OpenCount text={openText} />
+          ) : (
             <View style={styles.version}>
               <Chip label={currentLabel} color="text" isMonospace />
             </View>
           )}
         </View>
         {upcomingVersion && <ProgressBar stageCounts={upcomingVersion.stageCounts} />}
-        <View style={styles.footer}>
-          <AppText variant="caption" color="textSecondary" style={styles.fill}>
-            {upcomingVersion && joinDetails(upcomingVersion.label, formatProgress(upcomingVersion.stageCounts))}
-          </AppText>
-          <Icon source={CircleDot} size={14} />
-          <AppText variant="caption" color="textSecondary">
-            {openText}
-          </AppText>
-        </View>
+        {hasFooter && (
+          <View style={styles.line}>
+            <AppText variant="caption" color="textSecondary" style={styles.fill}>
+              {upcomingVersion && joinDetails(upcomingVersion.label, formatProgress(upcomingVersion.stageCounts))}
+            </AppText>
+            <OpenCount text={openText} />
+          </View>
+        )}
       </ActionableRow>
     </View>
   );
@@ -112,6 +125,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 4 },
   avatar: { width: 44, height: 44, borderRadius: CONTROL_RADIUS, alignItems: 'center', justifyContent: 'center' },
   version: { maxWidth: '40%' },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
 });

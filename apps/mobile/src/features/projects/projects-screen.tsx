@@ -1,7 +1,6 @@
 import { observeArchivedProjectCount, observeProjectSummaries, type ProjectSort } from '@tracker/client';
 import Archive from 'lucide-react-native/icons/archive';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
@@ -14,18 +13,14 @@ import { ListRow } from '../../ui/list-row.tsx';
 import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { AddButton } from '../../ui/section.tsx';
-import { EmptyState } from '../../ui/status-views.tsx';
 import { ProjectCard } from './project-card.tsx';
+import { ProjectsEmptyState } from './projects-empty-state.tsx';
 
 export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactNode {
   const [sort, setSort] = useState<ProjectSort>('updated');
   const projects = useLiveQuery(observeProjectSummaries, { archived: false, sort });
   const archivedCount = useLiveQuery(observeArchivedProjectCount) ?? 0;
   const refreshRecords = useRefreshHandler();
-
-  function openNewProject(): void {
-    navigation.navigate('ProjectEdit', {});
-  }
 
   return (
     <>
@@ -39,19 +34,13 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactNo
             { label: 'Name', isChecked: sort === 'name', onSelect: () => setSort('name') },
           ]}
         />
-        <AddButton label="New project" onPress={openNewProject} />
+        <AddButton label="New project" onPress={() => navigation.navigate('ProjectEdit', {})} />
       </ScreenHeader>
       <ListScreen
         items={projects}
         getKey={(project) => project.id}
         renderItem={(project) => <ProjectCard project={project} isArchived={false} />}
-        emptyState={
-          <EmptyState
-            icon={FolderKanban}
-            title={archivedCount > 0 ? 'All your projects are archived' : 'No projects yet — create your first'}
-            action={{ label: 'Create a project', onPress: openNewProject }}
-          />
-        }
+        emptyState={<ProjectsEmptyState hasArchivedProjects={archivedCount > 0} />}
         footer={
           <RowGroup>
             {archivedCount > 0 && (

@@ -89,6 +89,14 @@ describe('Project Detail', () => {
     expect(await screen.findByText(/This also deletes 1 version, 2 issues\./)).toBeOnTheScreen();
   });
 
+  test('the delete confirmation says where to undo it', async () => {
+    await openProject();
+
+    await chooseMenuItem('Project actions', 'Delete');
+
+    expect(await screen.findByText(/for 30 days, under Recently deleted/)).toBeOnTheScreen();
+  });
+
   test('says so when the project was deleted on another device', async () => {
     const device = await openProject();
 

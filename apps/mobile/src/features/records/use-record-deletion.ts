@@ -1,4 +1,4 @@
-import { countDescendants, deleteRecord, type RecordCounts, type RecordStore } from '@tracker/client';
+import { countDescendants, deleteRecord, type RecordCounts, type RecordStore, RETENTION_DAYS } from '@tracker/client';
 import type { RecordType } from '@tracker/domain';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect } from 'react';
@@ -16,6 +16,8 @@ const RETAINED_DATA_NOTES: Partial<Record<RecordType, string>> = {
   deliverables: 'Builds that included it are kept.',
   reporters: 'Their issues and logged e-mails are kept.',
 };
+
+const RESTORE_NOTE = `You can undo this for ${RETENTION_DAYS} days, under Recently deleted in Settings.`;
 
 type DeleteCommand = (store: RecordStore, id: string) => Promise<void>;
 
@@ -49,7 +51,9 @@ function useDeletionRunner(
     const countsText = formatRecordCounts(await countAllDescendants(store, type, ids));
     const isConfirmed = await showAlert({
       title,
-      message: [countsText && `This also deletes ${countsText}.`, RETAINED_DATA_NOTES[type]].filter(Boolean).join(' '),
+      message: [countsText && `This also deletes ${countsText}.`, RETAINED_DATA_NOTES[type], RESTORE_NOTE]
+        .filter(Boolean)
+        .join(' '),
       actions: [{ label: 'Delete', value: true, isDestructive: true }],
       cancelLabel: 'Cancel',
     });
