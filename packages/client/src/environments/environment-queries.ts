@@ -13,6 +13,6 @@ export function getEnvironments(reader: RecordReader, projectId: string, limit =
   );
 }
 
-export function observeEnvironments(store: RecordStore, projectId: string, limit: number): Observable<Environment[]> {
+export function observeEnvironments(store: RecordStore, projectId: string, limit?: number): Observable<Environment[]> {
   return store.observeQuery(['environments'], () => getEnvironments(store, projectId, limit));
 }

@@ -1,5 +1,5 @@
-import { createDeployments, observeProjectBuilds, type ProjectBuild } from '@tracker/client';
-import { deploymentFieldsSchema } from '@tracker/domain';
+import { createDeployments, observeEnvironments, observeProjectBuilds, type ProjectBuild } from '@tracker/client';
+import { deploymentFieldsSchema, type Environment } from '@tracker/domain';
 import Hammer from 'lucide-react-native/icons/hammer';
 import type { ReactNode } from 'react';
 
@@ -20,9 +20,10 @@ interface DeploymentFormProps {
   environmentId: string;
   buildId: string;
   builds: ProjectBuild[];
+  environments: Environment[];
 }
 
-function DeploymentForm({ environmentId, buildId, builds }: DeploymentFormProps): ReactNode {
+function DeploymentForm({ environmentId, buildId, builds, environments }: DeploymentFormProps): ReactNode {
   const store = useStore();
   const currentTime = store.clock.getTime();
   const deployedAt = new Date(currentTime).toISOString();
@@ -40,6 +41,12 @@ function DeploymentForm({ environmentId, buildId, builds }: DeploymentFormProps)
       onSave={(values) => createDeployments(store, [{ ...values, note: convertBlankToNull(values.note) }])}
     >
       <PickerField control={form.control} name="buildId" label="Build" options={buildOptions} />
+      <PickerField
+        control={form.control}
+        name="environmentId"
+        label="Environment"
+        options={environments.map(({ id, name }) => ({ value: id, label: name }))}
+      />
       <TimestampField control={form.control} name="deployedAt" label="Deployed on" />
       <TextField control={form.control} name="note" label="Note" placeholder="Optional" />
       <AppText variant="caption" color="textSecondary">
@@ -52,9 +59,17 @@ function DeploymentForm({ environmentId, buildId, builds }: DeploymentFormProps)
 export function DeploymentEditScreen({ navigation, route }: ScreenProps<'DeploymentEdit'>): ReactNode {
   const { projectId, environmentId, buildId } = route.params;
   const builds = useLiveQuery(observeProjectBuilds, projectId);
-  if (!builds) return <LoadingState />;
+  const environments = useLiveQuery(observeEnvironments, projectId);
+  if (!builds || !environments) return <LoadingState />;
   if (builds[0])
-    return <DeploymentForm environmentId={environmentId} buildId={buildId ?? builds[0].id} builds={builds} />;
+    return (
+      <DeploymentForm
+        environmentId={environmentId}
+        buildId={buildId ?? builds[0].id}
+        builds={builds}
+        environments={environments}
+      />
+    );
   return (
     <EmptyState
       icon={Hammer}

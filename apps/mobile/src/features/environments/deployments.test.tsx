@@ -4,7 +4,15 @@ import { insertIssue, insertRecord, insertVersion } from '@tracker/client/test';
 import type { Feature } from '@tracker/domain';
 
 import { renderApp } from '../../../test/render-app.tsx';
-import { findButton, findTexts, pickOption, pressButton, runRowAction, saveForm } from '../../../test/user-actions.ts';
+import {
+  enterText,
+  findButton,
+  findTexts,
+  pickOption,
+  pressButton,
+  runRowAction,
+  saveForm,
+} from '../../../test/user-actions.ts';
 
 /** Production got 1.0 (1) with the app and the server, then 1.1 (2) with the app. Each version fixes one issue. */
 async function openProject(disabledFeature?: Feature) {
@@ -60,6 +68,21 @@ test('"Deploy again" starts with the build of its row', async () => {
   await runRowAction('1.0 (1)', 'Deploy again');
 
   expect(await findButton('Build, 1.0 (1)')).toBeOnTheScreen();
+});
+
+test('"Deploy again" can send the build to another environment', async () => {
+  await openProject();
+  await pressButton('Add environment');
+  await enterText('Name', 'Staging');
+  await saveForm();
+  await pressButton('Production');
+
+  await runRowAction('1.0 (1)', 'Deploy again');
+  await pickOption('Environment', 'Staging');
+  await saveForm();
+
+  await pressButton('1.0 (1)');
+  expect(await findButton('Environment, Staging')).toBeOnTheScreen();
 });
 
 test('logging a build deployed as last time takes three taps', async () => {

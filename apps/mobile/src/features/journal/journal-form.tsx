@@ -123,8 +123,9 @@ export function JournalForm({ entry, initialValues, heading }: JournalFormProps)
         autoFocus={!entry && initialValues.title === ''}
         onNext={() => form.setFocus('body')}
       />
-      {!entry && <TemplatePicker form={form} />}
       <TextField control={form.control} name="body" label="Entry" multiline style={styles.body} />
+      {/* Below the body, which would otherwise jump when the first character hides the templates. */}
+      {!entry && <TemplatePicker form={form} />}
       <CategoryField form={form} />
       <DateField control={form.control} name="writtenOn" label="Date" />
       <LinkFields form={form} />

@@ -66,7 +66,11 @@ export const JournalRow = memo(function JournalRow(props: JournalRowProps): Reac
           </AppText>
         )}
         {firstLine !== '' && (
-          <AppText color={entry.title ? 'textSecondary' : 'text'} numberOfLines={entry.title ? 1 : 2}>
+          <AppText
+            variant={entry.title ? 'caption' : 'body'}
+            color={entry.title ? 'textSecondary' : 'text'}
+            numberOfLines={entry.title ? 1 : 2}
+          >
             {firstLine}
           </AppText>
         )}
@@ -74,9 +78,7 @@ export const JournalRow = memo(function JournalRow(props: JournalRowProps): Reac
           <View style={styles.links}>
             <ChipGroup>
               {category && <Chip {...category} />}
-              {linkLabels.map((label, index) => (
-                <Chip key={index} label={label} />
-              ))}
+              {linkLabels.length > 0 && <Chip label={linkLabels.join(' ')} />}
             </ChipGroup>
           </View>
         )}

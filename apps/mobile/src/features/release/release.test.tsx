@@ -17,10 +17,10 @@ import {
   waitUntilAbsent,
 } from '../../../test/user-actions.ts';
 
-/** In 1.0, Ada's two issues and Grace's one are fixed, and build 88 of "iOS app" is on Staging. */
+/** In 1.0, Tester's two issues and Customer's one are fixed, and build 88 of "iOS app" is on Staging. */
 async function insertRelease(store: RecordStore, status: VersionStatus) {
   const { projectId, id: versionId } = await insertVersion(store, { label: '1.0', status });
-  for (const [name, titles] of Object.entries({ Ada: ['Crash', 'Hang'], Grace: ['Typo'] })) {
+  for (const [name, titles] of Object.entries({ Tester: ['Crash', 'Hang'], Customer: ['Typo'] })) {
     const email = `${name.toLowerCase()}@example.com`;
     const { id: reporterId } = await insertRecord(store, 'reporters', { name, email });
     for (const title of titles)
@@ -71,6 +71,12 @@ describe('confirming the release', () => {
     await screen.findByText('1.0 has 1 open issue');
 
     expect(await screen.findByText('Slow start')).toBeOnTheScreen();
+  });
+
+  test('the warning says that moving the issues also releases', async () => {
+    await startRelease({ hasOpenIssue: true });
+
+    expect(await screen.findByText('Both choices release 1.0.')).toBeOnTheScreen();
   });
 
   test('Cancel leaves the version unreleased', async () => {
@@ -190,14 +196,14 @@ describe('the reporters step', () => {
   test("a message holds only its reporter's details", async () => {
     const { services } = await openStep(3);
 
-    await emailReporter('Ada');
+    await emailReporter('Tester');
 
     expect(services.composeEmail.mock.calls).toEqual([
       [
         {
-          recipient: 'ada@example.com',
+          recipient: 'tester@example.com',
           subject: '[Tidepool v1.0] 2 issues you reported are resolved',
-          body: expect.not.stringMatching(/grace|Typo/i),
+          body: expect.not.stringMatching(/customer|Typo/i),
         },
       ],
     ]);
@@ -205,31 +211,31 @@ describe('the reporters step', () => {
 
   test.each(['Crash', 'Hang'])('a sent message is logged on "%s"', async (title) => {
     await openStep(3);
-    await emailReporter('Ada');
+    await emailReporter('Tester');
 
     await pressButton('Close');
     await pressButton(title);
 
-    expect(await screen.findByText('E-mailed Ada')).toBeOnTheScreen();
+    expect(await screen.findByText('E-mailed Tester')).toBeOnTheScreen();
   });
 
   test('stays open after the last message', async () => {
     await openStep(3);
 
-    await emailReporter('Ada');
-    await emailReporter('Grace');
+    await emailReporter('Tester');
+    await emailReporter('Customer');
 
     expect(await screen.findByText('Everyone has been told')).toBeOnTheScreen();
   });
 
   test('Version Detail lists whoever is left', async () => {
     await openStep(3);
-    await emailReporter('Ada');
+    await emailReporter('Tester');
 
     await pressButton('Close');
     await screen.findByText('Reporters to notify');
 
-    expect(await findButton(/^E-mail /)).toHaveAccessibleName('E-mail Grace');
+    expect(await findButton(/^E-mail /)).toHaveAccessibleName('E-mail Customer');
   });
 });
 

@@ -64,6 +64,7 @@ function ReleaseChoices({ version, openIssueCount, nextVersion, onDecide }: Rele
       </AppText>
       <Button label="Move to next version" variant="primary" onPress={moveIssues} />
       <Button label="Release anyway" onPress={() => onDecide({ nextVersion: null })} />
+      <AppText variant="caption" color="textSecondary">{`Both choices release ${version.label}.`}</AppText>
     </Card>
   );
 }

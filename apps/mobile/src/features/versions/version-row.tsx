@@ -1,5 +1,5 @@
 import type { VersionSummary } from '@tracker/client';
-import { isUnreleased, type Version } from '@tracker/domain';
+import { getCalendarDate, isUnreleased, type Version } from '@tracker/domain';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 
@@ -13,10 +13,12 @@ import { formatProgress } from './progress-bar.tsx';
 import { VERSION_STATUS_STYLES } from './version-status.ts';
 
 /** Returns the release date and the target date, in that order, where the version has them. */
-export function formatVersionDates({ releasedAt, targetDate }: Version, currentTime: number): string[] {
+export function formatVersionDates(version: Version, currentTime: number): string[] {
+  const { releasedAt, targetDate } = version;
+  const isOverdue = isUnreleased(version) && targetDate !== null && targetDate < getCalendarDate(currentTime);
   return [
     releasedAt && `Released ${formatCalendarDate(releasedAt, currentTime)}`,
-    targetDate && `Due ${formatCalendarDate(targetDate, currentTime)}`,
+    targetDate && `${isOverdue ? 'Overdue since' : 'Due'} ${formatCalendarDate(targetDate, currentTime)}`,
   ].filter((text) => text !== null);
 }
 

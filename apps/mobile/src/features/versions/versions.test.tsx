@@ -48,12 +48,23 @@ describe('Version Detail', () => {
     await openVersionWithIssues(0);
 
     await pressButton('Edit version');
-    await pickDate('Target date', '2020-03-02');
+    await pickDate('Target date', '2099-03-02');
     await enterText('Release notes', 'Adds widgets');
     await saveForm();
 
-    expect(await screen.findByText(/^Due .*2020/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Due .*2099/)).toBeOnTheScreen();
     expect(screen.getByText('Adds widgets')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['planned', /^Overdue since .*2020/],
+    ['abandoned', /^Due .*2020/],
+  ] as const)('a past target date of a version that is %s matches %s', async (status, expectedPattern) => {
+    await renderApp((store) => insertVersion(store, { label: '1.0', status, targetDate: '2020-03-02' }));
+
+    await openVersion('Tidepool', '1.0');
+
+    expect(await screen.findByText(expectedPattern)).toBeOnTheScreen();
   });
 
   test('the inline add row adds an issue to the to-do list', async () => {
