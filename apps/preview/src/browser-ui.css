@@ -4,8 +4,19 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on, and paints the thumb teal. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
 dialog {
   color-scheme: light dark;
+  background: light-dark(#fff, #252931);
   width: 270px;
   padding: 0;
   border: none;
