@@ -1,4 +1,4 @@
-import { type AnyRecord, SEED_KIND_IDS, SEED_TIMESTAMP, SETTINGS_ID } from '@tracker/domain';
+import { type AnyRecord, mergeRecords, SEED_KIND_IDS, SEED_TIMESTAMP, SETTINGS_ID } from '@tracker/domain';
 import sql from 'sql-template-tag';
 
 import { getAttachmentDirectoryUri } from '../attachments/attachment-files.ts';
@@ -19,6 +19,12 @@ function backdateSeedEdits(record: AnyRecord): AnyRecord {
 
   const entries = Object.keys(record.fieldTimestamps).map((key) => [key, OLDEST_EDIT_TIMESTAMP]);
   return { ...record, fieldTimestamps: Object.fromEntries(entries), versionVector: {} };
+}
+
+/** Both stores hold a record after restoring the same backup. Deleting the local copy must not delete the account's. */
+function mergeMigratedRecord(stored: AnyRecord | undefined, local: AnyRecord): AnyRecord {
+  if (!stored) return local;
+  return local.deleted && !SEED_IDS.includes(local.id) ? stored : mergeRecords(stored, local);
 }
 
 async function copyDrafts(source: RecordStore, target: RecordStore): Promise<void> {
@@ -50,9 +56,9 @@ export async function migrateLocalRecords(
   const records: AnyRecord[] = [];
   for await (const page of readRecordPages(source, rowIdQuery, createProgressReporter(options))) {
     records.push(...page.map(backdateSeedEdits));
-    if (records.length >= RECORDS_PER_TRANSACTION) await mergeIntoStore(target, records.splice(0));
+    if (records.length >= RECORDS_PER_TRANSACTION) await mergeIntoStore(target, records.splice(0), mergeMigratedRecord);
   }
-  await mergeIntoStore(target, records);
+  await mergeIntoStore(target, records, mergeMigratedRecord);
   await copyDrafts(source, target);
   // After the records, because the cleanup at a session's start removes a file without one.
   await moveFiles(source, target, fileStore);
