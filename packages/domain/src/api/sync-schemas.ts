@@ -19,8 +19,14 @@ export const pullQuerySchema = z.object({
     .default(DEFAULT_BATCH_SIZE),
 });
 
-/** Keeps unknown fields and types, so that an older app never strips what a newer one wrote. */
-const serverRecordSchema = z.looseObject({ id: z.string(), type: z.string() });
+/**
+ * Passes the record through, so that an older app never strips what a newer one wrote. `z.looseObject` would copy
+ * every field, which takes a tenth of a first sync.
+ */
+const serverRecordSchema = z.custom<{ id: string; type: string }>((value) => {
+  const { id, type } = Object(value);
+  return typeof id === 'string' && typeof type === 'string';
+});
 
 const checkpointSchema = z.object({ updatedAt: z.string(), id: z.string() });
 
