@@ -26,6 +26,8 @@ export interface FeatureRoutes {
   editors: ScreenComponents;
 }
 
-export function useAppNavigation(): NativeStackNavigationProp<ParameterList> {
-  return useNavigation<NativeStackNavigationProp<ParameterList>>();
+export type AppNavigation = NativeStackNavigationProp<ParameterList>;
+
+export function useAppNavigation(): AppNavigation {
+  return useNavigation<AppNavigation>();
 }

@@ -1,13 +1,21 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon.tsx';
 import { ListRow } from './list-row.tsx';
+import { useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
+/** Filled when checked, because an outlined check is the icon of the Task kind. */
 export function CheckboxIcon({ isChecked }: { isChecked: boolean }): ReactNode {
-  return isChecked ? <Icon source={SquareCheck} color="accent" size={24} /> : <Icon source={Square} size={24} />;
+  const colors = useColors();
+  if (!isChecked) return <View style={[styles.box, { borderColor: colors.textSecondary }]} />;
+  return (
+    <View style={[styles.box, { borderColor: colors.accent, backgroundColor: colors.accent }]}>
+      <Icon source={Check} color="onAccent" size={16} />
+    </View>
+  );
 }
 
 interface CheckboxRowProps {
@@ -29,3 +37,7 @@ export function CheckboxRow({ title, subtitle, isChecked, onPress }: CheckboxRow
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { width: 20, height: 20, borderWidth: 2, borderRadius: 4, alignItems: 'center', justifyContent: 'center' },
+});

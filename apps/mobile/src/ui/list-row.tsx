@@ -17,6 +17,7 @@ interface ListRowProps {
   icon?: IconSource;
   trailing?: ReactNode;
   isMonospace?: boolean;
+  isDetailMonospace?: boolean;
   /** Makes the row a button with a chevron. */
   onPress?(): void;
   /** Requires `onPress`. */
@@ -30,6 +31,7 @@ export function ListRow({
   icon,
   trailing,
   isMonospace,
+  isDetailMonospace,
   onPress,
   actions,
 }: ListRowProps): ReactNode {
@@ -48,7 +50,13 @@ export function ListRow({
         ) : null}
       </View>
       {detail ? (
-        <AppText variant="caption" color="textSecondary" numberOfLines={2} style={styles.detail}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          isMonospace={isDetailMonospace}
+          numberOfLines={2}
+          style={styles.detail}
+        >
           {detail}
         </AppText>
       ) : null}

@@ -15,7 +15,7 @@ interface SheetProps {
 
 /** Open while mounted: the system page sheet on iOS, and a bottom sheet over a scrim on Android. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
-  const { background: backgroundColor } = useColors();
+  const { background: backgroundColor, separator: borderColor } = useColors();
   const navigation = use(NavigationContext);
   // A share or a link can open a screen meanwhile. Android would put it beneath the sheet, and on iOS
   // react-native-screens would dismiss the sheet without `onRequestClose`.
@@ -49,7 +49,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     <Modal animationType="fade" transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <Pressable aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]} onPress={onClose} />
-      <View style={[styles.bottomSheet, { backgroundColor }]}>{content}</View>
+      <View style={[styles.bottomSheet, { backgroundColor, borderColor }]}>{content}</View>
     </Modal>
   );
 }
@@ -68,6 +68,9 @@ const styles = StyleSheet.create({
   bottomSheet: {
     height: '80%',
     marginTop: 'auto',
+    // In the dark theme the scrim alone does not set the sheet apart.
+    borderWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: 0,
     borderTopLeftRadius: 28,
     borderTopRightRadius: 28,
     overflow: 'hidden',

@@ -25,7 +25,7 @@ import {
 async function insertFixture(store: RecordStore) {
   await insertRecord(store, 'projects', { name: 'Logsift', createdAt: '2020-01-01T00:00:00.000Z' });
   const { id: projectId } = await insertRecord(store, 'projects', { name: 'Tidepool' });
-  await insertRecord(store, 'reporters', { name: 'Ada', email: 'ada@example.com' });
+  await insertRecord(store, 'reporters', { name: 'Tester', email: 'tester@example.com' });
   return insertIssue(store, { projectId, number: 14, title: 'Slow export' });
 }
 
@@ -56,18 +56,27 @@ describe('a share', () => {
     expect(screen.getByLabelText('Description')).toHaveDisplayValue('After a reinstall');
   });
 
-  test('selects the reporter whose address is in its From line', async () => {
-    await receiveShare(await renderApp(insertFixture), { text: 'Crash\nFrom: A. L. <ADA@example.com>' });
+  test('offers to open the issue once it is saved', async () => {
+    await receiveShare(await renderApp(insertFixture), { text: 'Crash' });
+    await saveForm();
 
-    expect(await findButton('Reporter, Ada')).toBeOnTheScreen();
+    await pressButton('Open issue');
+
+    expect(await screen.findByRole('heading', { name: 'Crash' })).toBeOnTheScreen();
+  });
+
+  test('selects the reporter whose address is in its From line', async () => {
+    await receiveShare(await renderApp(insertFixture), { text: 'Crash\nFrom: QA <TESTER@example.com>' });
+
+    expect(await findButton('Reporter, Tester')).toBeOnTheScreen();
   });
 
   test('offers an unknown sender as a new reporter', async () => {
-    await receiveShare(await renderApp(insertFixture), { text: 'Crash\nFrom: Grace <grace@example.com>' });
+    await receiveShare(await renderApp(insertFixture), { text: 'Crash\nFrom: Customer <customer@example.com>' });
 
-    await pressButton('Add Grace as the reporter');
+    await pressButton('Add Customer as the reporter');
 
-    expect(await findButton('Reporter, Grace')).toBeOnTheScreen();
+    expect(await findButton('Reporter, Customer')).toBeOnTheScreen();
   });
 
   test('attaches its files on Save', async () => {

@@ -7,6 +7,7 @@ import { useStore } from '../../data/session-context.ts';
 import { useObservable } from '../../data/use-live-query.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
 import { useServices } from '../../ui/services-context.ts';
+import { openInIssuesTab } from '../issues/open-in-issues-tab.ts';
 import { useCaptureQueue } from './capture-queue-context.ts';
 
 /**
@@ -31,10 +32,8 @@ export function useCaptureNavigation(): void {
 
   async function openIssue(reference: IssueReference): Promise<void> {
     const issueId = await findReferencedIssueId(store, reference);
-    if (issueId) {
-      const params = { screen: 'IssueDetail', params: { issueId }, initial: false };
-      return navigation.navigate('Tabs', { screen: 'IssuesTab', params });
-    }
+    if (issueId) return openInIssuesTab(navigation, issueId);
+
     const message = "It may have been deleted, or it hasn't synced to this device yet.";
     void showAlert({ title: "Couldn't find that issue", message, cancelLabel: 'OK' });
   }

@@ -23,6 +23,7 @@ function DependencyRow({ dependency }: { dependency: Dependency }): ReactNode {
       title={name}
       subtitle={getFirstLine(dependency.notes)}
       detail={dependency.versionSpec ?? undefined}
+      isDetailMonospace
       onPress={() => navigation.navigate('DependencyEdit', { projectId, dependencyId })}
       actions={[getDeletion(dependencyId, name).action]}
     />

@@ -39,7 +39,7 @@ async function openProject(disabledFeature?: Feature) {
 test("an environment's row shows its latest deployment", async () => {
   await openProject();
 
-  expect(await findButton(/^Production, App · .*, 1\.1 \(2\)/)).toBeOnTheScreen();
+  expect(await findButton(/^Production, .* · App, 1\.1 \(2\)/)).toBeOnTheScreen();
 });
 
 test('an environment shows the latest deployment of each deliverable', async () => {

@@ -32,10 +32,11 @@ function EnvironmentRow({ environment, deployments: [latest, ...others] }: Envir
       title={name}
       subtitle={
         latest
-          ? joinDetails(latest.deliverableNames.join(', '), formatTimestampDay(latest.deployedAt, clock.getTime()))
+          ? joinDetails(formatTimestampDay(latest.deployedAt, clock.getTime()), latest.deliverableNames.join(', '))
           : getFirstLine(environment.description)
       }
       detail={latest && formatBuild(latest) + (others.length > 0 ? `\n+${others.length} more` : '')}
+      isDetailMonospace
       onPress={() => navigation.navigate('EnvironmentDetail', { environmentId })}
       actions={[
         {

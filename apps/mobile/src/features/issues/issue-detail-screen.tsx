@@ -1,8 +1,8 @@
 import { observeIssueDetail, observeIssueTimeline } from '@tracker/client';
 import { formatIssueLink } from '@tracker/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { toast } from 'sonner-native';
 
@@ -45,7 +45,7 @@ export function IssueDetailScreen({ navigation, route }: ScreenProps<'IssueDetai
   return (
     <>
       <ScreenHeader title="">
-        <IconButton icon={StickyNote} label="New note" onPress={openNewNote} />
+        <IconButton icon={MessageSquarePlus} label="New note" onPress={openNewNote} />
         <IconButton icon={Pencil} label="Edit issue" onPress={() => navigation.navigate('IssueEdit', { issueId })} />
         <MenuButton
           icon={Ellipsis}

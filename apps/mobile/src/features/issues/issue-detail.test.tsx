@@ -20,7 +20,7 @@ async function openIssueDetail(
 ) {
   const app = await renderApp(async (store) => {
     const { id: versionId, projectId } = await insertVersion(store, { label: '1.0' });
-    const { id: reporterId } = await insertRecord(store, 'reporters', { email: 'ada@example.com' });
+    const { id: reporterId } = await insertRecord(store, 'reporters', { email: 'tester@example.com' });
     const issue = await insertIssue(store, { projectId, versionId, reporterId, title: 'Crash', ...overrides });
     await writeRecords?.(store, issue);
     return issue;

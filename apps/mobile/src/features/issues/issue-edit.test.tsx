@@ -19,7 +19,7 @@ const LONG_TEXT = 'x'.repeat(100_001);
 async function openIssueEditor(disabledFeature?: Feature) {
   const { services } = await renderApp(async (store) => {
     const { id: versionId, projectId } = await insertVersion(store, { label: '1.0' });
-    await insertRecord(store, 'reporters', { name: 'Ada' });
+    await insertRecord(store, 'reporters', { name: 'Tester' });
     await insertIssue(store, { projectId, versionId, title: 'Crash', description: 'After a reinstall' });
     if (disabledFeature) await setFeatureEnabled(store, disabledFeature, false);
   });
@@ -84,26 +84,26 @@ describe('the reporter', () => {
   test('a picked reporter is saved', async () => {
     await openIssueEditor();
 
-    await pickOption('Reporter', 'Ada');
+    await pickOption('Reporter', 'Tester');
     await pressButton('Save');
 
-    expect(await findButton('Reporter, Ada, No e-mail address')).toBeOnTheScreen();
+    expect(await findButton('Reporter, Tester, No e-mail address')).toBeOnTheScreen();
   });
 
   test('a reporter created in the editor is saved', async () => {
     await openIssueEditor();
 
-    await createReporter('Grace');
+    await createReporter('Customer');
     await pressButton('Save');
 
-    expect(await findButton('Reporter, Grace, No e-mail address')).toBeOnTheScreen();
+    expect(await findButton('Reporter, Customer, No e-mail address')).toBeOnTheScreen();
   });
 
   test('creating a reporter keeps the typed title', async () => {
     await openIssueEditor();
     await enterText('Title', 'Crash at start');
 
-    await createReporter('Grace');
+    await createReporter('Customer');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Crash at start');
   });

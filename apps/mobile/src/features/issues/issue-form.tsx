@@ -67,7 +67,7 @@ function VersionFields({ control, projectId }: { control: Control<IssueFormValue
 export function IssueForm(props: IssueFormProps): ReactNode {
   const { issue, kinds, prefill, selectedReporterId } = props;
   const sharedFiles = prefill?.files ?? [];
-  const { schema, saveIssue } = useIssueSaver(issue, sharedFiles);
+  const { schema, saveIssue } = useIssueSaver(issue, prefill);
   const hasVersions = useFeature('versions');
   const hasLabels = useFeature('labels');
   const form = useEditorForm(schema, getInitialValues(props));

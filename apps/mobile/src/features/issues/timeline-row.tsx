@@ -2,8 +2,8 @@ import { setStageChangeNote, type TimelineEntry, updateIssueNote } from '@tracke
 import type { IssueNote, StageChange } from '@tracker/domain';
 import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -36,7 +36,7 @@ function NoteRow({ note, projectId }: { note: IssueNote; projectId: string }): R
   return (
     <>
       <ListRow
-        icon={StickyNote}
+        icon={MessageSquareText}
         title="Note"
         detail={formatTimestamp(note.createdAt, clock.getTime())}
         onPress={() => navigation.navigate('NoteEdit', { issueId: note.issueId, noteId: note.id })}

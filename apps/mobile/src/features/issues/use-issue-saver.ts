@@ -3,8 +3,8 @@ import {
   createIssue,
   createIssueWithTextAttachment,
   type IssueChanges,
+  type IssuePrefill,
   type NewIssueFields,
-  type PickedFile,
   type TextFile,
   updateIssue,
   updateIssueWithTextAttachment,
@@ -14,10 +14,13 @@ import type * as z from 'zod';
 
 import { useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
+import { useAppNavigation } from '../../navigation/route-types.ts';
+import { showActionToast } from '../../ui/action-toast.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { useAttachmentAlerts } from '../attachments/use-attachment-alerts.ts';
 import { useAttachableTextSchema, useLongTextOffer } from '../attachments/use-long-text-offer.ts';
 import { labelsTextSchema } from '../labels/labels-text-schema.ts';
+import { openInIssuesTab } from './open-in-issues-tab.ts';
 
 const issueFormSchema = issueFieldsSchema
   .pick({
@@ -46,25 +49,33 @@ function createOverflowFile(description = ''): TextFile | null {
   return longTextSchema.safeParse(description).success ? null : { fileName: 'Description.txt', text: description };
 }
 
-/** `issue` is null for a new issue, which gets `sharedFiles` as attachments. */
-export function useIssueSaver(issue: Issue | null, sharedFiles: PickedFile[]): IssueSaver {
+/** `issue` is null for a new issue, which gets the files of `prefill` as attachments. */
+export function useIssueSaver(issue: Issue | null, prefill: IssuePrefill | null): IssueSaver {
+  const navigation = useAppNavigation();
   const store = useStore();
   const { fileStore } = useServices();
   const hasAttachments = useFeature('attachments');
   const offerAttachment = useLongTextOffer();
   const { showFailures } = useAttachmentAlerts();
 
-  async function attachSharedFiles(issueId: string): Promise<void> {
-    if (hasAttachments) showFailures(await addFileAttachments(store, fileStore, issueId, sharedFiles));
+  async function completeCapture(issueId: string): Promise<void> {
+    if (!prefill) return;
+    if (hasAttachments) showFailures(await addFileAttachments(store, fileStore, issueId, prefill.files));
+    // The editor of a share or link closes onto whichever screen was open, which need not list the issue.
+    showActionToast('Issue saved', {
+      toastId: 'issue-saved',
+      label: 'Open issue',
+      onPress: () => openInIssuesTab(navigation, issueId),
+    });
   }
 
   async function saveNewIssue(fields: NewIssueFields): Promise<unknown> {
     const file = createOverflowFile(fields.description);
-    if (!file) return attachSharedFiles((await createIssue(store, fields)).id);
+    if (!file) return completeCapture((await createIssue(store, fields)).id);
 
     return offerAttachment('Description', async () => {
       const { issueId } = await createIssueWithTextAttachment(store, fileStore, { ...fields, description: '' }, file);
-      await attachSharedFiles(issueId);
+      await completeCapture(issueId);
     });
   }
 

@@ -106,3 +106,15 @@ test('closing takes a note', async () => {
 
   expect(await screen.findByText('Released the lock')).toBeOnTheScreen();
 });
+
+test('closing an issue removes the toast of its previous move', async () => {
+  await renderApp((store) => insertIssue(store, { title: 'Crash', stage: 'coding' }));
+  await openIssue('Crash');
+  await pressButton('Move to Testing');
+  await screen.findByText('Now in Testing');
+
+  await pressButton('Close issue');
+  await chooseOption('Fixed');
+
+  expect(screen.queryByText('Now in Testing')).toBeNull();
+});

@@ -53,7 +53,7 @@ function useDeletionRunner(
       title,
       message: [countsText && `This also deletes ${countsText}.`, RETAINED_DATA_NOTES[type], RESTORE_NOTE]
         .filter(Boolean)
-        .join(' '),
+        .join('\n\n'),
       actions: [{ label: 'Delete', value: true, isDestructive: true }],
       cancelLabel: 'Cancel',
     });

@@ -3,18 +3,16 @@ import { type AnyRecord, FEATURE_BY_RECORD_TYPE, isFeatureEnabled, type Settings
 import { toast } from 'sonner-native';
 
 import { useStore } from '../../data/session-context.ts';
-import { useAppNavigation } from '../../navigation/route-types.ts';
+import { type AppNavigation, useAppNavigation } from '../../navigation/route-types.ts';
 
-type Navigation = ReturnType<typeof useAppNavigation>;
-
-async function openBuild(navigation: Navigation, store: RecordStore, buildId: string): Promise<void> {
+async function openBuild(navigation: AppNavigation, store: RecordStore, buildId: string): Promise<void> {
   const build = await store.findRecord('builds', buildId);
   const version = await store.findRecord('versions', build?.versionId ?? null);
   if (version) navigation.navigate('BuildEdit', { projectId: version.projectId, versionId: version.id, buildId });
   else toast("This build hasn't finished syncing");
 }
 
-async function openRecord(navigation: Navigation, store: RecordStore, record: AnyRecord): Promise<void> {
+async function openRecord(navigation: AppNavigation, store: RecordStore, record: AnyRecord): Promise<void> {
   const { id } = record;
   switch (record.type) {
     case 'settings':

@@ -19,7 +19,7 @@ async function insertFixture(store: RecordStore) {
   await createIssueNote(store, issue.id, 'The Größe column overflows in SQLite');
   await insertRecord(store, 'versions', { projectId, label: '1.2', notes: 'Newer SQLite' });
   await insertRecord(store, 'journal_entries', { title: 'Lessons', body: 'SQLite is enough' });
-  await insertRecord(store, 'reporters', { name: 'Ada', notes: 'Knows SQLite' });
+  await insertRecord(store, 'reporters', { name: 'Tester', notes: 'Knows SQLite' });
   await insertRecord(store, 'dependencies', { projectId, name: 'zod', versionSpec: '^4.1' });
   await insertRecord(store, 'dependencies', { projectId: otherProjectId, name: 'zod', versionSpec: '3.22' });
 }
@@ -34,7 +34,7 @@ async function searchEverything(query: string, insertRecords = insertFixture) {
 test('one query finds records of every type', async () => {
   await searchEverything('sqlite');
 
-  for (const name of ['#1 Crash', 'Tidepool, Project', '1.2', 'Lessons', 'Ada'])
+  for (const name of ['#1 Crash', 'Tidepool, Project', '1.2', 'Lessons', 'Tester'])
     expect(await findButton(name)).toBeOnTheScreen();
 });
 

@@ -86,6 +86,7 @@ export function StageStepper({ issue, stageEnteredAt }: { issue: Issue; stageEnt
               accessibilityLabel="Close issue"
               variant="primary"
               onPress={() => moveToStage(nextStage)}
+              style={styles.advance}
             />
           )}
           {nextStage !== null && nextStage !== 'closed' && (
@@ -124,7 +125,8 @@ const styles = StyleSheet.create({
   },
   circle: { width: 40, height: 40, borderRadius: 20, alignItems: 'center', justifyContent: 'center' },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8, paddingHorizontal: 16 },
-  status: { flexGrow: 1, flexShrink: 1 },
-  buttons: { flexDirection: 'row', flexShrink: 1, gap: 8 },
-  advance: { flexShrink: 1 },
+  // The status takes the free width of a shared line. The buttons fill a line that they wrap onto.
+  status: { flexGrow: 1000, flexShrink: 1 },
+  buttons: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, gap: 8 },
+  advance: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,5 +1,6 @@
 import { changeIssueStage, reopenIssue, setAllowStageSkip } from '@tracker/client';
 import { findStageViolation, type Issue, type Stage, type StageChange } from '@tracker/domain';
+import { toast } from 'sonner-native';
 
 import { useStore } from '../../data/session-context.ts';
 import { useSettings } from '../../data/settings-context.ts';
@@ -8,6 +9,8 @@ import { showActionToast } from '../../ui/action-toast.tsx';
 import { useServices } from '../../ui/services-context.ts';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { useStageNames } from './stage-styles.ts';
+
+const STAGE_TOAST_ID = 'stage-change';
 
 interface StageActions {
   /** Explains a blocked skip, and asks for the resolution when `stage` is closed. */
@@ -36,10 +39,16 @@ export function useStageActions(issue: Pick<Issue, 'id' | 'stage'>): StageAction
 
   function offerNote({ id: stageChangeId, to }: StageChange): void {
     showActionToast(`Now in ${getStageName(to)}`, {
-      toastId: 'stage-change',
+      toastId: STAGE_TOAST_ID,
       label: 'Add a note',
       onPress: () => navigation.push('StageNoteEdit', { stageChangeId }),
     });
+  }
+
+  function askForResolution(): void {
+    // The toast of the previous move would otherwise name the wrong stage once the issue is closed.
+    toast.dismiss(STAGE_TOAST_ID);
+    navigation.navigate('IssueClose', { issueId: issue.id });
   }
 
   async function writeStage(write: () => Promise<StageChange | null>): Promise<void> {
@@ -57,7 +66,7 @@ export function useStageActions(issue: Pick<Issue, 'id' | 'stage'>): StageAction
       const isSkipBlocked = findStageViolation(issue.stage, transition, settings) === 'stage_skip_disabled';
       if (isSkipBlocked && !(await offerStageSkipping(stage))) return;
 
-      if (stage === 'closed') navigation.navigate('IssueClose', { issueId: issue.id });
+      if (stage === 'closed') askForResolution();
       else await writeStage(() => changeIssueStage(store, issue.id, transition));
     },
     reopenIssue: () => writeStage(() => reopenIssue(store, issue.id)),
