@@ -13,7 +13,7 @@ export class PhonePage {
     return this.page.getByRole(role, { name: new RegExp(`^${RegExp.escape(name)}(,|$)`) }).last();
   }
 
-  getText(text: string) {
+  getText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true }).last();
   }
 
@@ -31,6 +31,14 @@ export class PhonePage {
 
   openTab(title: string) {
     return this.page.getByLabel(`${title} tab`).click();
+  }
+
+  goBack() {
+    return this.page
+      .getByLabel(/^Go back$|, back$/)
+      .filter({ visible: true })
+      .first()
+      .click();
   }
 
   async signIn(email: string, codesByEmail: Map<string, string>) {
