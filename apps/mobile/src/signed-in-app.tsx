@@ -5,7 +5,7 @@ import { Subject } from 'rxjs';
 import { type AppSession, SessionContext } from './data/session-context.ts';
 import { SettingsContext } from './data/settings-context.ts';
 import { useObservable } from './data/use-live-query.ts';
-import { dismissUndoToast } from './features/recently-deleted/use-undoable-deletion.tsx';
+import { dismissUndoToast } from './features/recently-deleted/use-undoable-deletion.ts';
 import { RootNavigator } from './navigation/root-navigator.tsx';
 import { LoadingState } from './ui/status-views.tsx';
 

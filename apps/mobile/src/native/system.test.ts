@@ -29,14 +29,14 @@ jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ rem
 afterEach(() => jest.clearAllMocks());
 
 describe('composeEmail', () => {
-  const message = { recipient: 'ada@example.com', subject: 'Crash', body: 'Fixed' };
+  const message = { recipient: 'tester@example.com', subject: 'Crash', body: 'Fixed' };
 
   test('the composer gets the message', async () => {
     (composeAsync as jest.Mock).mockResolvedValue({ status: 'sent' });
 
     await composeEmail(message);
 
-    expect(composeAsync).toHaveBeenCalledWith({ recipients: ['ada@example.com'], subject: 'Crash', body: 'Fixed' });
+    expect(composeAsync).toHaveBeenCalledWith({ recipients: ['tester@example.com'], subject: 'Crash', body: 'Fixed' });
   });
 
   test('no composer opens without a mail account', async () => {
@@ -62,21 +62,21 @@ describe('openUrl', () => {
   test('a handled URL resolves with true', async () => {
     jest.mocked(Linking.openURL).mockResolvedValueOnce(true);
 
-    expect(await openUrl('mailto:ada@example.com')).toBe(true);
+    expect(await openUrl('mailto:tester@example.com')).toBe(true);
   });
 
   test('a URL without a handler resolves with false', async () => {
     jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('no handler'));
 
-    expect(await openUrl('mailto:ada@example.com')).toBe(false);
+    expect(await openUrl('mailto:tester@example.com')).toBe(false);
   });
 });
 
 describe('clipboard', () => {
   test('setText writes the text', async () => {
-    await clipboard.setText('ada@example.com');
+    await clipboard.setText('tester@example.com');
 
-    expect(setStringAsync).toHaveBeenCalledWith('ada@example.com');
+    expect(setStringAsync).toHaveBeenCalledWith('tester@example.com');
   });
 
   test('an unreadable clipboard reads as empty', async () => {

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { Button } from './button.tsx';
@@ -8,15 +8,23 @@ interface ToastAction {
   toastId: string;
   label: string;
   onPress(): void;
+  durationMs?: number;
 }
 
 /** Uses the app's `Button`, because the library's own has neither a role nor a 48-point target. */
-export function showActionToast(message: string, { toastId, label, onPress }: ToastAction): void {
+export function showActionToast(message: string, { toastId, label, onPress, durationMs }: ToastAction): void {
   function runAction(): void {
     toast.dismiss(toastId);
     onPress();
   }
-  toast(message, { id: toastId, styles, action: <Button label={label} variant="plain" onPress={runAction} /> });
+  // The toast is a live region, which only Android announces.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  toast(message, {
+    id: toastId,
+    duration: durationMs,
+    styles,
+    action: <Button label={label} variant="plain" onPress={runAction} />,
+  });
 }
 
 const styles = StyleSheet.create({

@@ -35,7 +35,10 @@ describe('7. Attachment size', () => {
 describe('8. E-mailing a reporter', () => {
   async function emailReporter() {
     const { services } = await renderApp(async (store) => {
-      const { id: reporterId } = await insertRecord(store, 'reporters', { name: 'Ada', email: 'ada@example.com' });
+      const { id: reporterId } = await insertRecord(store, 'reporters', {
+        name: 'Tester',
+        email: 'tester@example.com',
+      });
       const { id: versionId, projectId } = await insertVersion(store, { label: '1.0' });
       await insertIssue(store, { projectId, versionId, reporterId, title: 'Crash on launch' });
     });
@@ -48,7 +51,7 @@ describe('8. E-mailing a reporter', () => {
     const { composeEmail } = await emailReporter();
 
     expect(composeEmail).toHaveBeenCalledWith({
-      recipient: 'ada@example.com',
+      recipient: 'tester@example.com',
       subject: '[Tidepool v1.0] Crash on launch',
     });
   });
@@ -58,7 +61,7 @@ describe('8. E-mailing a reporter', () => {
 
     if (Platform.OS === 'android') await pressButton('Yes, sent');
 
-    expect(await screen.findByText('E-mailed Ada')).toBeOnTheScreen();
+    expect(await screen.findByText('E-mailed Tester')).toBeOnTheScreen();
     expect(screen.getByText('[Tidepool v1.0] Crash on launch')).toBeOnTheScreen();
   });
 });

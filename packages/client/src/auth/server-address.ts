@@ -32,6 +32,8 @@ function parseUrl(address: string): URL {
 
 /** Gives every spelling of an address one URL, because the URL is part of a database's name. */
 export function normalizeServerUrl(address: string): string {
+  // Not every URL parser refuses a space in a host name.
+  if (/\s/.test(address.trim())) throw new ServerAddressError('invalid_url');
   const { protocol, host, pathname, username, password, search, hash } = parseUrl(address.trim());
   if (!/^https?:$/.test(protocol) || username || password || search || hash)
     throw new ServerAddressError('invalid_url');

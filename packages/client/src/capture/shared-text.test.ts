@@ -5,7 +5,11 @@ import { findSender, splitSharedText } from './shared-text.ts';
 
 for (const [description, text, expected] of [
   ['takes the first line as the title', '\r\nCrash\r\n\r\n  at main', { title: 'Crash', description: '  at main' }],
-  ["takes an e-mail's subject", 'From: Ada\nSubject: Crash\n\nHi', { title: 'Crash', description: 'From: Ada\n\nHi' }],
+  [
+    "takes an e-mail's subject",
+    'From: Tester\nSubject: Crash\n\nHi',
+    { title: 'Crash', description: 'From: Tester\n\nHi' },
+  ],
   ['keeps a long first line whole', 'x'.repeat(121), { title: `${'x'.repeat(119)}…`, description: 'x'.repeat(121) }],
   ['accepts an empty text', '', { title: '', description: '' }],
 ]) {
@@ -15,10 +19,10 @@ for (const [description, text, expected] of [
 }
 
 for (const [line, expected] of [
-  ['From: "Lovelace, Ada" <ada@example.com>', { name: 'Lovelace, Ada', email: 'ada@example.com' }],
-  ['> from: <ada@example.com>', { name: 'ada@example.com', email: 'ada@example.com' }],
-  ['From: Ada [mailto:ada@example.com]', { name: 'Ada', email: 'ada@example.com' }],
-  ['From: Ada', { name: 'Ada', email: null }],
+  ['From: "Tester, Beta" <tester@example.com>', { name: 'Tester, Beta', email: 'tester@example.com' }],
+  ['> from: <tester@example.com>', { name: 'tester@example.com', email: 'tester@example.com' }],
+  ['From: Tester [mailto:tester@example.com]', { name: 'Tester', email: 'tester@example.com' }],
+  ['From: Tester', { name: 'Tester', email: null }],
   ['Copied from: the log', null],
 ]) {
   test(`findSender reads ${line}`, () => {

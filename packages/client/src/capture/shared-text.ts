@@ -15,7 +15,7 @@ export interface Sender {
   email: string | null;
 }
 
-/** Reads the first `From:` line, such as `From: "Ada Lovelace" <ada@example.com>`. */
+/** Reads the first `From:` line, such as `From: "Beta tester" <tester@example.com>`. */
 export function findSender(text: string): Sender | null {
   const fromValue = FROM_LINE_PATTERN.exec(text)?.[1];
   if (!fromValue) return null;

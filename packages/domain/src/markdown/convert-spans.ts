@@ -6,7 +6,7 @@ type SpanStyle = Omit<MarkdownSpan, 'text'>;
 
 const ALLOWED_URL_PATTERN = /^(?:https?:\/\/|mailto:)/i;
 const ISSUE_REFERENCE_PATTERN = /((?<![\w&/#])#[1-9]\d{0,8}(?!\w))/;
-// Before any other character a backslash is kept, as in `C:\Users\ada\.config`.
+// Before any other character a backslash is kept, as in `C:\Users\user\.config`.
 const ESCAPABLE_CHARACTERS = '*_~`#[]<>|';
 
 const EMPHASIS_STYLES = { strong: { isBold: true }, em: { isItalic: true }, del: { isStrikethrough: true } };

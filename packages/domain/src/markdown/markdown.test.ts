@@ -29,7 +29,7 @@ for (const source of [
   'copy(char*, int*) and 2*3*4',
   'call(*args, **kwargs)',
   'src/**/*.ts and lib/**/*.js',
-  String.raw`C:\Users\ada\.config`,
+  String.raw`C:\Users\user\.config`,
   '[error]: timeout',
   '[run](javascript:alert(1))',
   '[call](tel:123) <solotracker://new> ![key](file:///key.png)',
@@ -51,7 +51,7 @@ for (const [source, expected] of [
   ['repo#14 #14a', { text: 'repo#14 #14a' }],
   ['[#14](https://example.com)', { text: '#14', url: 'https://example.com' }],
   ['http://example.com', { text: 'http://example.com', url: 'http://example.com' }],
-  ['ada@example.com', { text: 'ada@example.com', url: 'mailto:ada@example.com' }],
+  ['tester@example.com', { text: 'tester@example.com', url: 'mailto:tester@example.com' }],
   ['![Screen](https://example.com/a.png)', { text: 'Screen', url: 'https://example.com/a.png' }],
 ]) {
   test(`${source} becomes the span ${JSON.stringify(expected)}`, () => {

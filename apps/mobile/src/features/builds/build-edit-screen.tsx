@@ -18,7 +18,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
-import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.tsx';
+import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';

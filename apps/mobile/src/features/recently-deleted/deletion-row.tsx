@@ -13,7 +13,7 @@ import { useServices } from '../../ui/services-context.ts';
 import { RECORD_NAMES } from '../records/record-names.ts';
 import { getRecordTitle, getRecordTypeLabel } from '../records/record-titles.ts';
 import { usePurgeConfirmation } from './use-purge-confirmation.ts';
-import { useRecordRestorer } from './use-undoable-deletion.tsx';
+import { useRecordRestorer } from './use-undoable-deletion.ts';
 
 export function DeletionRow({ record, parent, deletedAt }: Deletion): ReactNode {
   const store = useStore();

@@ -1,7 +1,7 @@
 import { useServices } from '../../ui/services-context.ts';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { runWithProgressToast } from './progress-toast.ts';
-import { dismissUndoToast } from './use-undoable-deletion.tsx';
+import { dismissUndoToast } from './use-undoable-deletion.ts';
 
 /** Returns a function that asks with `title`, then runs a purge command. */
 export function usePurgeConfirmation(): (title: string, runCommand: () => Promise<void>) => Promise<void> {

@@ -7,7 +7,7 @@ import { useSession } from '../../data/session-context.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
 import type { RowAction } from '../../ui/actionable-row.tsx';
 import { useServices } from '../../ui/services-context.ts';
-import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.tsx';
+import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.ts';
 import { formatRecordCounts, RECORD_NAMES } from './record-names.ts';
 
 const RETAINED_DATA_NOTES: Partial<Record<RecordType, string>> = {

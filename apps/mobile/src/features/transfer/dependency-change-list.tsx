@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Section } from '../../ui/section.tsx';
 import { EmptyState } from '../../ui/status-views.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
-import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.tsx';
+import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.ts';
 
 const GROUP_TITLES = { add: 'Add', change: 'Update', remove: 'Remove (not in this manifest)' };
 

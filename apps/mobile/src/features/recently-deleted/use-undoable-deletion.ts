@@ -1,10 +1,9 @@
 import { restoreRecords } from '@tracker/client';
 import type { RecordType } from '@tracker/domain';
-import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { useStore } from '../../data/session-context.ts';
-import { Button } from '../../ui/button.tsx';
+import { showActionToast } from '../../ui/action-toast.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
 import { formatRecordCounts } from '../records/record-names.ts';
 import { getRecordTypeLabel } from '../records/record-titles.ts';
@@ -41,22 +40,12 @@ export function useUndoableDeletion(type: RecordType): UndoableDeletion {
 
     const subject =
       rootIds.length === 1 ? getRecordTypeLabel({ type }) : formatRecordCounts({ [type]: rootIds.length });
-    const message = `${subject} deleted`;
-    // The toast is a live region, which only Android announces.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
-    toast(message, {
-      id: UNDO_TOAST_ID,
-      duration: UNDO_DURATION_MS,
-      action: <Button label="Undo" variant="plain" onPress={() => restoreRoots(rootIds)} />,
-      styles: toastStyles,
+    showActionToast(`${subject} deleted`, {
+      toastId: UNDO_TOAST_ID,
+      label: 'Undo',
+      onPress: () => restoreRoots(rootIds),
+      durationMs: UNDO_DURATION_MS,
     });
     return true;
   };
 }
-
-// Puts the action beside the message instead of beneath it.
-const toastStyles = StyleSheet.create({
-  textContainer: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
-  buttons: { marginTop: -12, marginBottom: -12, marginEnd: -8 },
-});
