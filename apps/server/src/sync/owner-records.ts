@@ -6,8 +6,6 @@ import { createAccountGoneError } from '../http-error.ts';
 import { runPreparedQuery } from './prepared-query.ts';
 import type { RecordTables } from './record-tables.ts';
 
-const RECORDS_PER_STATEMENT = 50;
-
 // The range test skips a table with one index lookup, which is the usual case for time-ordered ids. LIMIT keeps the
 // lateral subquery a primary key lookup per id, whatever the table statistics say.
 const FIND_RECORD_TYPES_STATEMENT = RECORD_TYPES.map(
@@ -73,20 +71,12 @@ export class OwnerRecords implements RecordSource {
 
   /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. */
   async writeRecords(records: AnyRecord[], startTime: number): Promise<void> {
-    // In chunks, so that PostgreSQL stores one while the next is being serialized.
     const statements: Promise<unknown>[] = [];
     let syncedTime = startTime;
     for (const [type, typeRecords] of Map.groupBy(records, (record) => record.type)) {
-      for (let startIndex = 0; startIndex < typeRecords.length; startIndex += RECORDS_PER_STATEMENT) {
-        const chunk = typeRecords.slice(startIndex, startIndex + RECORDS_PER_STATEMENT);
-        statements.push(
-          runPreparedQuery(this.client, this.tables[type].upsertStatement, [
-            JSON.stringify(chunk),
-            new Date(syncedTime),
-          ]),
-        );
-        syncedTime += chunk.length;
-      }
+      const values = [JSON.stringify(typeRecords), new Date(syncedTime)];
+      statements.push(runPreparedQuery(this.client, this.tables[type].upsertStatement, values));
+      syncedTime += typeRecords.length;
     }
     const ownerStatement = 'UPDATE owners SET last_synced_at = $2 WHERE id = $1';
     await Promise.all([

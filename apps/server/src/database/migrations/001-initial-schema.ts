@@ -135,14 +135,16 @@ const ENTITY_COLUMNS = {
     text text NOT NULL`,
 };
 
+// The predicates here and on the `synced_at` indexes hold for every row. They hide an index from queries that do not
+// constrain that column, because on a small table the planner would choose it over the primary key and keep that plan.
 const PARENT_INDEXES = `
-  CREATE INDEX ON versions (project_id, owner_id);
-  CREATE INDEX ON builds (version_id, owner_id);
-  CREATE INDEX ON issues (project_id, owner_id, number);
-  CREATE INDEX ON issue_notes (issue_id, owner_id);
-  CREATE INDEX ON stage_changes (issue_id, owner_id);
-  CREATE INDEX ON attachments (issue_id, owner_id);
-  CREATE INDEX ON email_logs (issue_id, owner_id);`;
+  CREATE INDEX ON versions (project_id, owner_id) WHERE project_id IS NOT NULL;
+  CREATE INDEX ON builds (version_id, owner_id) WHERE version_id IS NOT NULL;
+  CREATE INDEX ON issues (project_id, owner_id, number) WHERE project_id IS NOT NULL;
+  CREATE INDEX ON issue_notes (issue_id, owner_id) WHERE issue_id IS NOT NULL;
+  CREATE INDEX ON stage_changes (issue_id, owner_id) WHERE issue_id IS NOT NULL;
+  CREATE INDEX ON attachments (issue_id, owner_id) WHERE issue_id IS NOT NULL;
+  CREATE INDEX ON email_logs (issue_id, owner_id) WHERE issue_id IS NOT NULL;`;
 
 export async function createInitialSchema(kysely: Kysely<unknown>): Promise<void> {
   const entityTables = Object.entries(ENTITY_COLUMNS).map(
@@ -162,7 +164,7 @@ export async function createInitialSchema(kysely: Kysely<unknown>): Promise<void
         ${columns},
         PRIMARY KEY (owner_id, id)
       );
-      CREATE INDEX ON ${table} (owner_id, synced_at);`,
+      CREATE INDEX ON ${table} (owner_id, synced_at) WHERE synced_at IS NOT NULL;`,
   );
   await sql.raw([AUTH_TABLES, ...entityTables, PARENT_INDEXES].join('\n')).execute(kysely);
 }
