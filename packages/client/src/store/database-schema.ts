@@ -31,6 +31,7 @@ const INITIAL_SCHEMA = `
   CREATE INDEX records_by_issue ON records (issue_id, type, deleted) WHERE issue_id IS NOT NULL;
   CREATE INDEX records_by_reporter ON records (reporter_id, type, deleted) WHERE reporter_id IS NOT NULL;
   CREATE INDEX issues_by_number ON records (type, project_id, number) WHERE type = 'issues';
+  CREATE INDEX open_issues ON records (project_id, type, deleted) WHERE stage <> 'closed';
   CREATE INDEX issues_by_labels ON records (type, deleted, document ->> '$.record.labels')
     WHERE document ->> '$.record.labels' <> '[]';
   CREATE INDEX issues_by_original ON records (document ->> '$.record.duplicateOfIssueId', type, deleted, project_id)

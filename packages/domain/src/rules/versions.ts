@@ -8,6 +8,11 @@ interface ParsedLabel {
   suffix: string;
 }
 
+interface SortKey {
+  label: string;
+  parsed: ParsedLabel | null;
+}
+
 const collator = new Intl.Collator('en', { numeric: true, sensitivity: 'base' });
 
 // Labels are free text such as "v1.9", "2027.01" and "1.2.3.10", which a semver parser refuses or truncates.
@@ -26,19 +31,28 @@ function compareParsedLabels(left: ParsedLabel, right: ParsedLabel): number {
   return Number(right.isPrerelease) - Number(left.isPrerelease) || collator.compare(left.suffix, right.suffix);
 }
 
+function createSortKey(label: string): SortKey {
+  return { label, parsed: parseLabel(label) };
+}
+
+function compareSortKeys(left: SortKey, right: SortKey): number {
+  if (left.parsed && right.parsed)
+    return compareParsedLabels(left.parsed, right.parsed) || collator.compare(left.label, right.label);
+  if (left.parsed) return -1;
+  if (right.parsed) return 1;
+  return collator.compare(left.label, right.label);
+}
+
 /** Ascending version order. A prerelease precedes its release, and labels without a number follow alphabetically. */
 export function compareVersionLabels(left: string, right: string): number {
-  const parsedLeft = parseLabel(left);
-  const parsedRight = parseLabel(right);
-
-  if (parsedLeft && parsedRight) return compareParsedLabels(parsedLeft, parsedRight) || collator.compare(left, right);
-  if (parsedLeft) return -1;
-  if (parsedRight) return 1;
-  return collator.compare(left, right);
+  return compareSortKeys(createSortKey(left), createSortKey(right));
 }
 
 export function sortVersions<Sorted extends Pick<Version, 'label'>>(versions: readonly Sorted[]): Sorted[] {
-  return [...versions].sort((left, right) => compareVersionLabels(left.label, right.label));
+  return versions
+    .map((version) => ({ version, key: createSortKey(version.label) }))
+    .sort((left, right) => compareSortKeys(left.key, right.key))
+    .map(({ version }) => version);
 }
 
 /** Version labels and build numbers are duplicates when their keys are equal. */
