@@ -32,6 +32,13 @@ for (const platform of ['ios', 'android']) {
     assert.equal(readBundleFile(platform, 'hbc').subarray(0, 8).toString('hex'), HERMES_MAGIC_NUMBER);
   });
 
+  test(`the ${platform} bundle is at most 8 MB`, (context) => {
+    const byteCount = readBundleFile(platform, 'hbc').length;
+
+    context.diagnostic(`${byteCount} bytes`);
+    assert.ok(byteCount <= 8_000_000);
+  });
+
   test(`the ${platform} bundle holds no preview or test module`, () => {
     const { sources } = JSON.parse(readBundleFile(platform, 'hbc.map').toString());
 
