@@ -6,10 +6,15 @@ import { getLaunchOptions, PHONE_CONTEXT_OPTIONS, servePreview } from '../test/s
 import { PhonePage } from '../test/support/phone-page.ts';
 import { seedAccount } from './seed-account.ts';
 
-/** Opens the built preview, signed in to a temporary account that holds the records of `insertRecords`. */
-export async function runOnPreviewPhone(
+export interface PreviewAccount {
+  email: string;
+  codesByEmail: Map<string, string>;
+}
+
+/** Opens the built preview on a temporary server, whose one account holds the records of `insertRecords`. */
+export async function runOnSignedOutPhone(
   insertRecords: (store: RecordStore) => Promise<void>,
-  runSteps: (phone: PhonePage) => Promise<void>,
+  runSteps: (phone: PhonePage, account: PreviewAccount) => Promise<void>,
 ): Promise<void> {
   const preview = await servePreview();
   const server = await startTestServer({ config: { corsOrigins: [preview.url] } });
@@ -19,11 +24,21 @@ export async function runOnPreviewPhone(
     await seedAccount(server, email, insertRecords);
     const phone = new PhonePage(await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, deviceScaleFactor: 2 }));
     await phone.page.goto(`${preview.url}/?server=${server.url}`);
-    await phone.signIn(email, server.codesByEmail);
-    await runSteps(phone);
+    await runSteps(phone, { email, codesByEmail: server.codesByEmail });
   } finally {
     await browser.close();
     await server.close();
     preview.close();
   }
+}
+
+/** `runOnSignedOutPhone`, after signing in. */
+export function runOnPreviewPhone(
+  insertRecords: (store: RecordStore) => Promise<void>,
+  runSteps: (phone: PhonePage) => Promise<void>,
+): Promise<void> {
+  return runOnSignedOutPhone(insertRecords, async (phone, { email, codesByEmail }) => {
+    await phone.signIn(email, codesByEmail);
+    await runSteps(phone);
+  });
 }
