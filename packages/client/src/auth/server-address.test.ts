@@ -19,6 +19,13 @@ for (const [address, expected] of [
   });
 }
 
+// Node's parser would percent-encode the space and remove the tab.
+for (const address of ['own.example.com/my tracker', 'own.exam\tple.com']) {
+  test(`normalizeServerUrl rejects the white space in ${JSON.stringify(address)}`, () => {
+    assert.throws(() => normalizeServerUrl(address), { code: 'invalid_url' });
+  });
+}
+
 for (const { address = OWN_SERVER_URL, fetch, code } of [
   { address: 'own example', code: 'invalid_url' },
   { address: 'ftp://own.example.com', code: 'invalid_url' },
