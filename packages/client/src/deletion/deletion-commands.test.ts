@@ -3,6 +3,7 @@ import { beforeEach, test } from 'node:test';
 
 import { SEED_KIND_IDS } from '@tracker/domain';
 import { firstValueFrom } from 'rxjs';
+import sql from 'sql-template-tag';
 
 import { importFixture } from '../../test/import-fixtures.ts';
 import { insertIssue, insertRecord, insertVersion } from '../../test/index.ts';
@@ -12,7 +13,7 @@ import {
   deleteRecord,
   getNextIssueNumber,
   observeRecentDeletions,
-  purgeAllDeletedRecords,
+  purgeListedDeletions,
   purgeRecords,
   restoreRecords,
   setFeatureEnabled,
@@ -31,6 +32,10 @@ async function deleteRecords(...records) {
 
 async function getListedIds() {
   return (await firstValueFrom(observeRecentDeletions(store, 50))).map(({ record }) => record.id);
+}
+
+function getPurgedIds() {
+  return store.executeSql(sql`SELECT id FROM records WHERE document ->> '$.record.purgedAt' IS NOT NULL`);
 }
 
 test('restoring a project leaves out an issue that was deleted before it', async () => {
@@ -108,13 +113,12 @@ test('purgeRecords skips a record that is not deleted', async () => {
   assert.deepEqual(await store.findRecord('issues', issue.id), issue);
 });
 
-test('purgeAllDeletedRecords includes a resolved text conflict', async () => {
-  const conflict = await insertRecord(store, 'text_conflicts', { text: 'Discarded' });
-  await deleteRecords(conflict);
+test('purgeListedDeletions purges a listed deletion', async () => {
+  await deleteRecords(await insertRecord(store, 'journal_entries'));
 
-  await purgeAllDeletedRecords(store);
+  await purgeListedDeletions(store);
 
-  assert.partialDeepStrictEqual(await store.findAnyRecordsByIds([conflict.id]), [{ text: '' }]);
+  assert.equal((await getPurgedIds()).length, 1);
 });
 
 test('the list holds the deleted record without those deleted with it', async () => {
@@ -146,5 +150,14 @@ for (const [name, deleteUnlisted] of Object.entries({
     await deleteUnlisted();
 
     assert.deepEqual(await getListedIds(), []);
+  });
+
+  test(`purgeListedDeletions leaves ${name}`, async () => {
+    await deleteUnlisted();
+    const expected = await getPurgedIds();
+
+    await purgeListedDeletions(store);
+
+    assert.deepEqual(await getPurgedIds(), expected);
   });
 }

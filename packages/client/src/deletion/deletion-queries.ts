@@ -10,11 +10,12 @@ import {
   UNPURGEABLE_TYPES,
 } from '@tracker/domain';
 import type { Observable } from 'rxjs';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import { UNDONE_IMPORT_KEY_PREFIX } from '../import/issues/import-plan.ts';
 import { getSettings } from '../settings/settings-queries.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
+import type { RecordReader } from '../store/record-reader.ts';
 import type { RecordStore } from '../store/record-store.ts';
 
 export interface Deletion {
@@ -46,22 +47,23 @@ function getDeletedAt({ fieldTimestamps, updatedAt }: AnyRecord): string {
   return fieldTimestamps.deleted ? parseEditTimestamp(fieldTimestamps.deleted).timestamp : updatedAt;
 }
 
-async function findListedRoots(store: RecordStore, limit: number): Promise<AnyRecord[]> {
-  const settings = await getSettings(store);
+/** Returns the condition on `DELETION_ROOTS` that selects the deletions which the user can see. */
+export async function buildListedCondition(reader: RecordReader): Promise<Sql> {
+  const settings = await getSettings(reader);
   const listedTypes = RECORD_TYPES.filter((type) => {
     const feature = FEATURE_BY_RECORD_TYPE[type];
     return !UNLISTED_TYPES.includes(type) && (!feature || isFeatureEnabled(settings, feature));
   });
-  return store.selectRecords(sql`
-    SELECT document FROM ${DELETION_ROOTS} AND type IN ${createSqlList(listedTypes)}
-      AND coalesce(document ->> '$.record.importKey', '') NOT GLOB ${`${UNDONE_IMPORT_KEY_PREFIX}*`}
-    ORDER BY ${DELETION_TIMESTAMP} DESC LIMIT ${limit}`);
+  return sql`type IN ${createSqlList(listedTypes)}
+    AND coalesce(document ->> '$.record.importKey', '') NOT GLOB ${`${UNDONE_IMPORT_KEY_PREFIX}*`}`;
 }
 
 /** The deletions that can still be restored, newest first. */
 export function observeRecentDeletions(store: RecordStore, limit: number): Observable<Deletion[]> {
   return store.observeQuery(RECORD_TYPES, async () => {
-    const roots = await findListedRoots(store, limit);
+    const roots = await store.selectRecords(sql`
+      SELECT document FROM ${DELETION_ROOTS} AND ${await buildListedCondition(store)}
+      ORDER BY ${DELETION_TIMESTAMP} DESC LIMIT ${limit}`);
     const storedParents = await store.findAnyRecordsByIds(roots.flatMap(getParentIds));
     const parentsById = new Map(storedParents.map((parent) => [parent.id, parent]));
 

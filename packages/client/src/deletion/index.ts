@@ -1,3 +1,3 @@
-export { purgeAllDeletedRecords, purgeRecords, restoreRecords } from './deletion-commands.ts';
+export { purgeListedDeletions, purgeRecords, restoreRecords } from './deletion-commands.ts';
 export { RETENTION_DAYS } from './deletion-expiry.ts';
 export { type Deletion, observeRecentDeletions } from './deletion-queries.ts';

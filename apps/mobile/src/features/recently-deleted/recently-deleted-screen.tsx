@@ -1,4 +1,4 @@
-import { observeRecentDeletions, purgeAllDeletedRecords, RETENTION_DAYS } from '@tracker/client';
+import { observeRecentDeletions, purgeListedDeletions, RETENTION_DAYS } from '@tracker/client';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,7 +35,7 @@ export function RecentlyDeletedScreen(): ReactNode {
           <Button
             label="Empty"
             variant="plain"
-            onPress={() => confirmPurge('Empty Recently deleted?', () => purgeAllDeletedRecords(store))}
+            onPress={() => confirmPurge('Empty Recently deleted?', () => purgeListedDeletions(store))}
           />
         )}
       </ScreenHeader>
