@@ -53,7 +53,9 @@ async function takePendingShare(): Promise<IncomingShare | null> {
   try {
     const texts = payloads.filter((payload) => !isFilePayload(payload)).map((payload) => payload.value);
     const files = await getSharedFiles(payloads.filter(isFilePayload));
-    return { text: texts.join('\n'), files: await Promise.all(files.map(moveToCache)) };
+    const share = { text: texts.join('\n'), files: await Promise.all(files.map(moveToCache)) };
+    // expo-sharing reads only `EXTRA_TEXT` of a single `text/plain` intent, and only `EXTRA_STREAM` of any other.
+    return Platform.OS === 'android' ? { ...share, mayBePartial: true } : share;
   } finally {
     clearSharedPayloads();
   }

@@ -10,6 +10,8 @@ import type { ClientServices } from '../client-services.ts';
 export interface IncomingShare {
   text: string;
   files: PickedFile[];
+  /** Set where only the text or only the files of a share arrive, and nothing tells whether it had the other. */
+  mayBePartial?: true;
 }
 
 export interface CaptureSources {

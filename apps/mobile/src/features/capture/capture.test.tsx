@@ -117,6 +117,20 @@ describe('a share', () => {
     expect(await screen.findByText("Couldn't read what was shared")).toBeOnTheScreen();
   });
 
+  test('that may have lost a file says so', async () => {
+    await receiveShare(await renderApp(insertFixture), { text: 'See the attached log', mayBePartial: true });
+
+    expect(await screen.findByText(/^Only the text arrived/)).toBeOnTheScreen();
+  });
+
+  test('that may have lost a message says so', async () => {
+    const device = await renderApp(insertFixture);
+
+    await receiveShare(device, { files: [createPickedFile(device.services.fileStore)], mayBePartial: true });
+
+    expect(await screen.findByText(/^Only the files arrived/)).toBeOnTheScreen();
+  });
+
   test('closes an open sheet', async () => {
     const device = await renderApp(insertFixture);
     await openTab('Issues');

@@ -11,13 +11,12 @@ import { FieldFrame } from '../../ui/form/field-frame.tsx';
 import { formatCount } from '../../ui/format.ts';
 import { ListRow } from '../../ui/list-row.tsx';
 import { useWriteRunner } from '../../ui/use-write-runner.ts';
+import { PartialShareNotice } from './partial-share-notice.tsx';
 
-/** The files from another app that saving the new issue attaches. */
-export function SharedFiles({ files }: { files: PickedFile[] }): ReactNode {
+function SharedFileList({ files }: { files: PickedFile[] }): ReactNode {
   const store = useStore();
   const runWrite = useWriteRunner();
   const hasAttachments = useFeature('attachments');
-  if (files.length === 0) return null;
 
   if (!hasAttachments) {
     return (
@@ -38,5 +37,15 @@ export function SharedFiles({ files }: { files: PickedFile[] }): ReactNode {
         ))}
       </RowGroup>
     </FieldFrame>
+  );
+}
+
+/** The files from another app that saving the new issue attaches. */
+export function SharedFiles({ files }: { files: PickedFile[] }): ReactNode {
+  return (
+    <>
+      <PartialShareNotice />
+      {files.length > 0 && <SharedFileList files={files} />}
+    </>
   );
 }
