@@ -3,7 +3,8 @@ import sql from 'sql-template-tag';
 
 import { getAttachmentDirectoryUri } from '../attachments/attachment-files.ts';
 import type { FileStore } from '../attachments/file-store.ts';
-import { readRecordPages } from '../export/export-file.ts';
+import { copyDrafts } from '../drafts/drafts.ts';
+import { readRecordPages } from '../export/record-pages.ts';
 import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { mergeIntoStore } from '../sync/merge-into-store.ts';
@@ -25,14 +26,6 @@ function backdateSeedEdits(record: AnyRecord): AnyRecord {
 function mergeMigratedRecord(stored: AnyRecord | undefined, local: AnyRecord): AnyRecord {
   if (!stored) return local;
   return local.deleted && !SEED_IDS.includes(local.id) ? stored : mergeRecords(stored, local);
-}
-
-async function copyDrafts(source: RecordStore, target: RecordStore): Promise<void> {
-  const drafts = await source.executeSql<{ key: string; value: string }>(
-    sql`SELECT key, value FROM local_values WHERE key GLOB 'draft/*'`,
-  );
-  for (const { key, value } of drafts)
-    await target.executeSql(sql`REPLACE INTO local_values (key, value) VALUES (${key}, ${value})`);
 }
 
 async function moveFiles(source: RecordStore, target: RecordStore, fileStore: FileStore): Promise<void> {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 
 import { filter, firstValueFrom } from 'rxjs';
 
@@ -100,14 +101,44 @@ for (const [name, openStore] of Object.entries({
     assert.deepEqual(services.fileStore.getUris(), []);
   });
 
-  test(`erasing ${name} empties the cache directory`, async () => {
+  test(`erasing ${name} removes a picked file from the cache`, async () => {
     const services = createTestClientServices();
     const { fileStore } = services;
     const sessionManager = await createTestSessionManager(services);
-    await createBackup(await openStore(sessionManager), fileStore);
+    await openStore(sessionManager);
     createPickedFile(fileStore);
 
     await sessionManager.signOut({ eraseData: true });
+
+    assert.deepEqual(fileStore.getUris(fileStore.cacheDirectoryUri), []);
+  });
+}
+
+/** Backs an account up, then deletes it. */
+async function deleteBackedUpAccount() {
+  const services = createTestClientServices();
+  const sessionManager = await createTestSessionManager(services);
+  const backupUri = await createBackup((await signIn(sessionManager)).store, services.fileStore);
+  await sessionManager.deleteAccount();
+  return { ...services, backupUri };
+}
+
+test('deleting the account keeps the backup that was just shared', async () => {
+  const { fileStore, backupUri } = await deleteBackedUpAccount();
+
+  assert.deepEqual(fileStore.getUris(fileStore.cacheDirectoryUri), [backupUri]);
+});
+
+for (const [name, offsetHours] of [
+  ['a day later', 25],
+  ['after the clock was set back', -25],
+]) {
+  test(`returning to the app ${name} removes a deleted account's backup`, async (context) => {
+    const { fileStore, isForeground$ } = await deleteBackedUpAccount();
+    context.mock.timers.enable({ apis: ['Date'], now: Date.now() + offsetHours * 3_600_000 });
+
+    isForeground$.next(true);
+    await setImmediate();
 
     assert.deepEqual(fileStore.getUris(fileStore.cacheDirectoryUri), []);
   });

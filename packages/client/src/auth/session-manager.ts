@@ -1,8 +1,9 @@
 import type { Challenge } from '@tracker/domain';
 import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
-import { type BehaviorSubject, filter, firstValueFrom, race } from 'rxjs';
+import { type BehaviorSubject, filter, firstValueFrom, race, type Subscription } from 'rxjs';
 
+import { removeExpiredExports } from '../export/export-file.ts';
 import { createHttpClient, sendDeleteRequest } from '../http/http-client.ts';
 import type { AuthApi } from './auth-api.ts';
 import type { SessionEndReason } from './authenticated-client.ts';
@@ -20,12 +21,17 @@ export class SessionManager {
   private readonly device: DeviceStateStore;
   private readonly lifecycle: SessionLifecycle;
   private readonly transitionMutex = new Mutex();
+  private readonly exportExpiry: Subscription;
 
   constructor(services: SessionServices, device: DeviceStateStore) {
     this.services = services;
     this.device = device;
     this.lifecycle = new SessionLifecycle(services, device, (account, reason) => this.endSession(account, reason));
     this.state$ = this.lifecycle.state$;
+    // Here rather than in a session, because an export outlives its account. A failure leaves it for the next run.
+    this.exportExpiry = services.isForeground$.subscribe(
+      () => void removeExpiredExports(services.fileStore).catch(() => {}),
+    );
   }
 
   /** Reopens what was open before, without the network. */
@@ -133,6 +139,7 @@ export class SessionManager {
   }
 
   close(): Promise<void> {
+    this.exportExpiry.unsubscribe();
     return this.transitionMutex.runExclusive(async () => {
       await this.lifecycle.publishState({ status: 'signed_out', reason: null });
       await this.device.close();

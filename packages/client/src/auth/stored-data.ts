@@ -5,6 +5,7 @@ import { eraseStoredFiles } from '../attachments/attachment-files.ts';
 import type { FileStore } from '../attachments/file-store.ts';
 import type { CaptureQueue } from '../capture/capture-queue.ts';
 import type { ClientServices } from '../client-services.ts';
+import { EXPORTS_DIRECTORY_NAME } from '../export/export-file.ts';
 import type { TaskOptions } from '../import/task-progress.ts';
 import { computeSha256, openRecordStore, type StoreIdentity } from '../store/open-record-store.ts';
 import type { RecordCounts } from '../store/record-commands.ts';
@@ -52,12 +53,17 @@ export async function eraseStoredData(services: ClientServices, identity: StoreI
   await services.sqlite.deleteDatabase(identity.fileName);
 }
 
-/** Removes the user's data that belongs to no store: waiting shares, the last export, picked files and thumbnails. */
+/**
+ * Removes the user's data that belongs to no store: waiting shares, picked files and thumbnails. A recent export stays
+ * until it expires, because it may now be the only copy and another app may still be reading it.
+ */
 export async function eraseTemporaryData(fileStore: FileStore, captureQueue?: CaptureQueue): Promise<void> {
   for (const capture of captureQueue?.captures$.value ?? []) await captureQueue?.removeCapture(capture);
 
   const { cacheDirectoryUri } = fileStore;
-  const fileNames = await fileStore.listFileNames(cacheDirectoryUri);
+  const fileNames = (await fileStore.listFileNames(cacheDirectoryUri)).filter(
+    (name) => name !== EXPORTS_DIRECTORY_NAME,
+  );
   // The system keeps entries of its own there, which the app may not be allowed to remove.
   await Promise.allSettled(fileNames.map((fileName) => fileStore.removePath(`${cacheDirectoryUri}/${fileName}`)));
 }

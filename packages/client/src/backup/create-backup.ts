@@ -1,7 +1,8 @@
 import sql from 'sql-template-tag';
 
 import { type FileStore, getStoredFileUris } from '../attachments/index.ts';
-import { readRecordPages, writeExportFile } from '../export/export-file.ts';
+import { writeExportFile } from '../export/export-file.ts';
+import { readRecordPages } from '../export/record-pages.ts';
 import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import {

@@ -1,8 +1,10 @@
 import { type AnyRecord, type FieldValues, findOverwrittenText, RELATIONS } from '@tracker/domain';
+import isEqual from 'fast-deep-equal';
 import sql, { type Sql } from 'sql-template-tag';
 
 import { getLocalValue, removeLocalValue, setLocalValue } from '../sqlite/local-values.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { combineChanges } from './combine-changes.ts';
 
 /** The record as its editor loaded it, or for a new record its kind and the id of what it is created under. */
 export type DraftTarget = AnyRecord | { kind: string; parentId?: string | null };
@@ -62,5 +64,29 @@ export function completeDraft(store: RecordStore, target: DraftTarget): Promise<
     const seenEdits = { ...draft.versionVector, [store.deviceId]: savedRecord.versionVector[store.deviceId] ?? '' };
     const conflict = findOverwrittenText(target, { ...savedRecord, versionVector: seenEdits });
     if (conflict) transaction.putRecord(conflict);
+  });
+}
+
+function listDrafts(store: RecordStore): Promise<{ key: string; value: string }[]> {
+  return store.executeSql(sql`SELECT key, value FROM local_values WHERE key GLOB 'draft/*'`);
+}
+
+export async function countDrafts(store: RecordStore): Promise<number> {
+  return (await listDrafts(store)).length;
+}
+
+/** Adds the drafts of `source` to `target`, combining two that belong to the same editor. Idempotent. */
+export async function copyDrafts(source: RecordStore, target: RecordStore): Promise<void> {
+  const rows = await listDrafts(source);
+  await target.runTransaction(async (transaction) => {
+    for (const { key, value } of rows) {
+      const copied: StoredDraft = JSON.parse(value);
+      const stored = (await getLocalValue<StoredDraft>(transaction, key)) ?? copied;
+      await setLocalValue(transaction, key, {
+        changes: combineChanges(stored.changes, copied.changes),
+        // An empty vector can add a needless text conflict, and never hides one.
+        versionVector: isEqual(stored.versionVector, copied.versionVector) ? stored.versionVector : {},
+      } satisfies StoredDraft);
+    }
   });
 }

@@ -1,4 +1,4 @@
-import type { Issue, IssueNote, RecordOf, RecordType } from '@tracker/domain';
+import { formatIssueLink, type Issue, type IssueNote, type RecordOf, type RecordType } from '@tracker/domain';
 import Papa from 'papaparse';
 import sql from 'sql-template-tag';
 
@@ -6,7 +6,8 @@ import type { FileStore } from '../attachments/index.ts';
 import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
 import type { RecordStore } from '../store/record-store.ts';
-import { readRecordPages, writeExportFile } from './export-file.ts';
+import { writeExportFile } from './export-file.ts';
+import { readRecordPages } from './record-pages.ts';
 
 const HEADERS = [
   'Number',
@@ -23,6 +24,7 @@ const HEADERS = [
   'Created',
   'Updated',
   'Closed at',
+  'URL',
   'Description',
 ];
 
@@ -96,6 +98,7 @@ async function* generateCsv(store: RecordStore, projectId: string, options: Task
         issue.createdAt,
         issue.updatedAt,
         issue.stage === 'closed' ? closingTimes.get(issue.id) : null,
+        formatIssueLink(issue.id),
         issue.description,
         ...noteHeaders.map((_, index) => noteCells[index]),
       ];
@@ -114,7 +117,7 @@ export function exportIssuesCsv(
   return writeExportFile(
     store,
     fileStore,
-    { baseName: 'issues', extension: 'csv' },
+    { baseName: 'issues', extension: 'csv', sourceId: projectId },
     generateCsv(store, projectId, options),
   );
 }

@@ -4,7 +4,8 @@ import sql from 'sql-template-tag';
 import type { FileStore } from '../attachments/index.ts';
 import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
 import type { RecordStore } from '../store/record-store.ts';
-import { readRecordPages, writeExportFile } from './export-file.ts';
+import { writeExportFile } from './export-file.ts';
+import { readRecordPages } from './record-pages.ts';
 
 async function formatEntry(store: RecordStore, entry: JournalEntry): Promise<string> {
   const project = await store.findRecord('projects', entry.projectId);

@@ -1,4 +1,4 @@
-import { countUnsyncedRecords, getStoredFileUris } from '@tracker/client';
+import { countDrafts, countUnsyncedRecords, getStoredFileUris } from '@tracker/client';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import LogIn from 'lucide-react-native/icons/log-in';
 import Server from 'lucide-react-native/icons/server';
@@ -29,7 +29,8 @@ function SignedInRows(): ReactNode {
     const { pendingCount, rejectedCount } = await countUnsyncedRecords(store);
     const changesText = formatCount(pendingCount + rejectedCount, 'pending change');
     const filesText = formatCount((await getStoredFileUris(store, fileStore)).size, 'attachment file');
-    return `Only on this device, and lost for good: ${changesText} and ${filesText}.`;
+    const draftsText = formatCount(await countDrafts(store), 'draft');
+    return `Only on this device, and lost for good: ${draftsText}, ${changesText} and ${filesText}.`;
   }
 
   async function confirmSignOut(): Promise<void> {

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addTextAttachment } from '@tracker/client';
+import { addTextAttachment, saveDraft } from '@tracker/client';
 import { insertIssue, VALID_CODE } from '@tracker/client/test';
 
 import { createTestDevice, renderApp, type TestDevice } from '../../../test/render-app.tsx';
@@ -7,12 +7,13 @@ import { enterText, findButton, openIssue, openTab, pressButton, setOnline } fro
 
 let device: TestDevice;
 
-// The device is offline, with one attachment file and one project that the server has not seen.
+// The device is offline, with one draft, one attachment file and one project that the server has not seen.
 beforeEach(async () => {
   device = createTestDevice();
   await renderApp(async (store) => {
     const issue = await insertIssue(store, { title: 'Crash' });
     await addTextAttachment(store, device.services.fileStore, issue.id, { fileName: 'crash.log', text: 'TypeError' });
+    await saveDraft(store, { kind: 'journal-entry' }, { body: 'Typed' });
   }, device);
   await setOnline(device, false);
   await pressButton('New project');
@@ -66,7 +67,7 @@ describe('erasing', () => {
   beforeEach(() => startSignOut('Sign out and erase…'));
 
   test('the confirmation counts what exists only on this device', async () => {
-    expect(await screen.findByText(/1 pending change and 1 attachment file\./)).toBeOnTheScreen();
+    expect(await screen.findByText(/1 draft, 1 pending change and 1 attachment file\./)).toBeOnTheScreen();
   });
 
   test('Cancel changes nothing', async () => {
