@@ -19,6 +19,7 @@ const SKIP_REASONS: Record<SkippedRow['reason'], string> = {
   too_many_cells: 'more cells than the header',
   field_invalid: "a value that can't be read",
   duplicate_row: 'repeats an earlier row',
+  total_row: 'a total of the rows above',
 };
 
 export function formatStatus({ stage, resolution }: StageTransition, getStageName: (stage: Stage) => string): string {

@@ -40,8 +40,8 @@ interface StoredIssue {
 }
 
 /**
- * The project's own export has no import keys, but the same numbers and creation times. The creation time of an
- * imported issue may be just a day, which another spreadsheet can share, so there the title must be equal too.
+ * Recognizes a row of the project's own export that lacks its URL, by its number and creation time. The creation time of
+ * an imported issue may be just a day, which another spreadsheet can share, so there the title must be equal too.
  */
 function isExportOf(issue: ImportedIssue, stored: StoredIssue | undefined): boolean {
   return stored?.createdAt === issue.createdAt && (stored.importKey === null || stored.title === issue.title);
@@ -52,20 +52,27 @@ function* partitionIssues(
   storedIssues: StoredIssue[],
 ): TaskSteps<{ newIssues: ImportedIssue[]; existingIssues: ImportedIssue[] }> {
   const storedKeys = new Set<string>();
+  const liveIds = new Set<string | null>();
   const liveIssuesByNumber = new Map<number | null, StoredIssue>();
   for (const stored of storedIssues) {
     // An issue that was restored after an undo still has the prefix, and must not be overwritten.
     const { importKey, deleted } = stored;
     if (importKey) storedKeys.add(deleted ? importKey : importKey.replace(UNDONE_IMPORT_KEY_PATTERN, ''));
-    if (!deleted) liveIssuesByNumber.set(stored.number, stored);
+    if (!deleted) {
+      liveIds.add(stored.id);
+      liveIssuesByNumber.set(stored.number, stored);
+    }
     yield 0;
   }
 
   const newIssues: ImportedIssue[] = [];
   const existingIssues: ImportedIssue[] = [];
   for (const issue of issues) {
-    if (storedKeys.has(issue.importKey) || isExportOf(issue, liveIssuesByNumber.get(issue.number)))
-      existingIssues.push(issue);
+    const isStored =
+      storedKeys.has(issue.importKey) ||
+      liveIds.has(issue.exportedIssueId) ||
+      isExportOf(issue, liveIssuesByNumber.get(issue.number));
+    if (isStored) existingIssues.push(issue);
     else newIssues.push(issue);
     yield 0;
   }

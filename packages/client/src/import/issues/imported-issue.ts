@@ -5,6 +5,7 @@ import {
   MAX_LABEL_LENGTH as MAX_VERSION_LABEL_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   type NewFields,
+  parseIssueLink,
   parseLabels,
   type Priority,
   replaceInvalidCharacters,
@@ -63,6 +64,8 @@ export interface ImportedIssue
     StageTransition,
     Pick<SourceIssue, 'title' | 'description' | 'labels' | 'notes' | 'createdAt' | 'updatedAt' | 'closedAt'> {
   importKey: string;
+  /** The id of the issue that this app exported the row from. */
+  exportedIssueId: string | null;
   number: number | null;
   priority: Priority;
   kindName: string | null;
@@ -76,20 +79,36 @@ export interface ImportedIssue
 export interface SkippedRow {
   /** The row as a spreadsheet numbers it, or the position in a JSON array. Both start at 1. */
   rowNumber: number;
-  reason: 'title_missing' | 'pull_request' | 'date_invalid' | 'too_many_cells' | 'field_invalid' | 'duplicate_row';
+  reason:
+    | 'title_missing'
+    | 'pull_request'
+    | 'date_invalid'
+    | 'too_many_cells'
+    | 'field_invalid'
+    | 'duplicate_row'
+    | 'total_row';
   /** The value that identifies the problem. */
   value: string;
 }
 
+function findExportedIssueId(url: string): string | null {
+  const link = parseIssueLink(url);
+  return link?.action === 'open' && 'issueId' in link.reference ? link.reference.issueId : null;
+}
+
+function isIssueUrl(url: string): boolean {
+  return ISSUE_URL_PATTERN.test(url) || findExportedIssueId(url) !== null;
+}
+
 export function hasSourceIdentity({ key, url }: SourceIssue): boolean {
-  return key !== '' || ISSUE_URL_PATTERN.test(url);
+  return key !== '' || isIssueUrl(url);
 }
 
 /** A URL or a key such as `INV-2` is global. A bare number is not, so two spreadsheets are told apart by title. */
 function createImportKey(source: SourceIssue, number: number | null): string {
   const { key, url, title, description } = source;
   let identity = key === '' ? `${title} ${description}` : `${number ?? key} ${title}`;
-  if (ISSUE_URL_PATTERN.test(url)) identity = url;
+  if (isIssueUrl(url)) identity = url;
   else if (/^[a-z]\w*-\d+$/i.test(key)) identity = key;
 
   // Saving the file from another program may change its white space and Unicode form.
@@ -157,6 +176,7 @@ export function convertSourceIssue(source: SourceIssue, versionNamesByLabel: Map
 
   return {
     importKey: createImportKey(source, number),
+    exportedIssueId: findExportedIssueId(source.url),
     number,
     title,
     description: fitLongText(paragraphs.filter(Boolean).join('\n\n'), 'description.txt'),

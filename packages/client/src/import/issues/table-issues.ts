@@ -1,6 +1,7 @@
 import type { StageTransition } from '@tracker/domain';
 
 import { ImportError } from '../import-error.ts';
+import { isFilled } from './find-header.ts';
 import type { SkippedRow, SourceIssue } from './imported-issue.ts';
 import { type DateOrder, parseTimestamp } from './parse-date.ts';
 import { findResolution } from './presets.ts';
@@ -13,6 +14,7 @@ import {
   type RowValues,
   type TableMapping,
 } from './table-mapping.ts';
+import { findTotalRows } from './total-rows.ts';
 
 /** Jira writes `date;author;text`. This app's export puts the date on the first line. */
 const DATED_COMMENT_PATTERN = /^([^;\n]{1,60}:\d\d[^;\n]{0,20})(?:;[^;\n]*;|\n)(.*)$/s;
@@ -38,9 +40,11 @@ export function createRowReader(table: Table, mapping: TableMapping): (row: Tabl
   }
   const dateOrder = resolveDateOrder(table, mapping);
   const utcColumns = mapping.columns.filter((_, index) => /utc\W*$/i.test(table.headers[index] ?? ''));
+  const totalRows = findTotalRows(table.rows);
 
   return function readRow(row) {
     const { rowNumber } = row;
+    if (totalRows.includes(row)) return { rowNumber, reason: 'total_row', value: row.cells.find(isFilled) ?? '' };
     const extraCell = row.cells.slice(table.headers.length).find((cell) => cell.trim() !== '');
     if (extraCell !== undefined) return { rowNumber, reason: 'too_many_cells', value: extraCell };
 
