@@ -10,6 +10,8 @@ export const MAX_COLLECTION_SIZE = 1000;
 
 /** PostgreSQL stores neither U+0000 nor a lone surrogate. With the `u` flag the range skips surrogate pairs. */
 export function replaceInvalidCharacters(text: string): string {
+  // The test is three times as fast without the flag, and most text fails it.
+  if (!/[\0\uD800-\uDFFF]/.test(text)) return text;
   return text.replace(/[\0\uD800-\uDFFF]/gu, '\uFFFD');
 }
 

@@ -9,6 +9,7 @@ import {
   RELATIONS,
   type TextConflict,
 } from '../records/index.ts';
+import { ChangeSet, type RecordChange } from './change-set.ts';
 import { purgeRecord } from './purge-record.ts';
 import { LONG_TEXT_FIELDS } from './text-conflicts.ts';
 
@@ -19,14 +20,6 @@ export interface RecordSource {
   /** Matches `targetIds` in the relation's field and in its `clearedReferences` entry. Includes deleted records. */
   findReferencingRecords(relation: Relation, targetIds: string[]): Promise<AnyRecord[]>;
 }
-
-export interface RecordChange {
-  /** Undefined for a new record. */
-  previous: AnyRecord | undefined;
-  record: AnyRecord;
-}
-
-type ChangesById = Map<string, RecordChange>;
 
 /** The deleted records among the targets of some relations, by id. */
 type DeletedTargets = Map<string, AnyRecord>;
@@ -75,27 +68,29 @@ function affectsReferencingRecords(change: RecordChange, { onDelete }: Relation)
 }
 
 /** Adds the stored records that reference a target whose deletion state changes in this write. */
-async function addReferencingRecords(source: RecordSource, changes: ChangesById, relation: Relation): Promise<void> {
-  const targetIds = [...changes.values()]
-    .filter(({ record }) => record.type === relation.targetType)
+async function addReferencingRecords(source: RecordSource, changes: ChangeSet, relation: Relation): Promise<void> {
+  const targetIds = changes
+    .getChangesOfType(relation.targetType)
     .filter((change) => affectsReferencingRecords(change, relation))
     .map(({ record }) => record.id);
   if (targetIds.length === 0) return;
 
   for (const record of await source.findReferencingRecords(relation, targetIds)) {
-    if (!changes.has(record.id)) changes.set(record.id, { previous: record, record });
+    if (!changes.findChange(record.id)) changes.setChange({ previous: record, record });
   }
 }
 
 /** Leaves out the stored targets that are not deleted, since they affect nothing. */
 async function findTargets(
   source: RecordSource,
-  changes: ChangesById,
+  changes: ChangeSet,
   type: RecordType,
   ids: string[],
 ): Promise<AnyRecord[]> {
-  const changedTargets = ids.flatMap((id) => changes.get(id)?.record ?? []).filter((target) => target.type === type);
-  const storedIds = ids.filter((id) => !changes.has(id));
+  const changedTargets = ids
+    .flatMap((id) => changes.findChange(id)?.record ?? [])
+    .filter((target) => target.type === type);
+  const storedIds = ids.filter((id) => !changes.findChange(id));
   if (storedIds.length === 0) return changedTargets;
   return [...changedTargets, ...(await source.findDeletedRecords(type, storedIds))];
 }
@@ -103,12 +98,12 @@ async function findTargets(
 /** Returns the changes of `type` that `relations` can affect, and which of their targets are deleted. */
 async function loadAffectedChanges(
   source: RecordSource,
-  changes: ChangesById,
+  changes: ChangeSet,
   type: RecordType,
   relations: Relation[],
 ): Promise<{ affectedChanges: RecordChange[]; deletedTargets: DeletedTargets }> {
   for (const relation of relations) await addReferencingRecords(source, changes, relation);
-  const affectedChanges = [...changes.values()].filter(({ record }) => record.type === type);
+  const affectedChanges = changes.getChangesOfType(type);
 
   const deletedTargets: DeletedTargets = new Map();
   for (const relation of relations) {
@@ -121,9 +116,9 @@ async function loadAffectedChanges(
 }
 
 /** A text conflict outlives the deletion of its record, which may be undone, but not the purge. */
-async function purgeTextConflicts(source: RecordSource, changes: ChangesById): Promise<void> {
+async function purgeTextConflicts(source: RecordSource, changes: ChangeSet): Promise<void> {
   const targetTypes = new Set<string>();
-  for (const change of changes.values()) {
+  for (const change of changes.getAllChanges()) {
     if (change.record.type === 'text_conflicts') targetTypes.add(change.record.recordType);
     else if (isNewlyPurged(change)) targetTypes.add(change.record.type);
   }
@@ -148,7 +143,8 @@ function getRelations(type: RecordType, onDelete: Relation['onDelete']): Relatio
  * server derive the same result. Returns only the records that differ from their stored state.
  */
 export async function deriveCascades(source: RecordSource, directChanges: RecordChange[]): Promise<RecordChange[]> {
-  const changes: ChangesById = new Map(directChanges.map((change) => [change.record.id, { ...change }]));
+  const changes = new ChangeSet();
+  for (const change of directChanges) changes.setChange({ ...change });
 
   for (const type of RECORD_TYPES) {
     const relations = getRelations(type, 'cascade');
@@ -163,5 +159,5 @@ export async function deriveCascades(source: RecordSource, directChanges: Record
     for (const change of affectedChanges) change.record = deriveReference(change.record, relation, deletedTargets);
   }
 
-  return [...changes.values()].filter(({ previous, record }) => !isEqual(previous, record));
+  return changes.getAllChanges().filter(({ previous, record }) => !isEqual(previous, record));
 }

@@ -1,3 +1,4 @@
+export type { RecordChange } from './change-set.ts';
 export type {
   ConstraintSource,
   IssueNumber,

@@ -1,5 +1,5 @@
 import type { IssueKind, RecordOf, RecordType } from '../../records/index.ts';
-import type { RecordChange } from '../derive-cascades.ts';
+import type { RecordChange } from '../change-set.ts';
 
 export interface IssueNumber {
   id: string;

@@ -1,5 +1,5 @@
 import type { IssueKind } from '../../records/index.ts';
-import type { RecordChange } from '../derive-cascades.ts';
+import type { RecordChange } from '../change-set.ts';
 import { filterChanges, type UndeleteConstraintSource } from './constraint-source.ts';
 
 /** Undeletes each kind that an issue has, and the last kind when another device deleted the rest. Returns them. */

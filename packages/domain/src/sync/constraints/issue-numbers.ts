@@ -1,5 +1,5 @@
 import { type AnyRecord, type Issue, RECORD_SCHEMAS, type StageChange } from '../../records/index.ts';
-import type { RecordChange } from '../derive-cascades.ts';
+import type { RecordChange } from '../change-set.ts';
 import { deriveId } from '../derived-ids.ts';
 import { type ConstraintSource, filterChanges, type IssueNumber } from './constraint-source.ts';
 
@@ -24,9 +24,15 @@ function createRenumberingNote(issue: Issue, timestamp: string): StageChange {
   });
 }
 
-async function findDuplicateIssues(source: ConstraintSource, arrivals: Issue[]): Promise<Issue[]> {
+async function findDuplicateIssues(
+  source: ConstraintSource,
+  arrivals: Issue[],
+  maxNumbers: Map<string, number>,
+): Promise<Issue[]> {
   const arrivalIds = new Set(arrivals.map((issue) => issue.id));
-  const storedIssues = await source.findIssuesByNumber(arrivals);
+  // The usual arrival has a number above its project's maximum, and needs no lookup.
+  const candidates = arrivals.filter((issue) => issue.number <= (maxNumbers.get(issue.projectId) ?? 0));
+  const storedIssues = candidates.length > 0 ? await source.findIssuesByNumber(candidates) : [];
   const usedKeys = new Set(storedIssues.filter((issue) => !arrivalIds.has(issue.id)).map(getNumberKey));
 
   const duplicates: Issue[] = [];
@@ -48,10 +54,8 @@ export async function renumberDuplicateIssues(
     .map(({ record }) => record);
   if (arrivals.length === 0) return [];
 
-  const duplicates = await findDuplicateIssues(source, arrivals);
-  if (duplicates.length === 0) return [];
-
-  const maxNumbers = await source.findMaxIssueNumbers([...new Set(duplicates.map((issue) => issue.projectId))]);
+  const maxNumbers = await source.findMaxIssueNumbers([...new Set(arrivals.map((issue) => issue.projectId))]);
+  const duplicates = await findDuplicateIssues(source, arrivals, maxNumbers);
   for (const { projectId, number } of arrivals) {
     maxNumbers.set(projectId, Math.max(number, maxNumbers.get(projectId) ?? 0));
   }

@@ -1,5 +1,5 @@
 import type { AnyRecord } from '../../records/index.ts';
-import type { RecordChange } from '../derive-cascades.ts';
+import type { RecordChange } from '../change-set.ts';
 import type { ConstraintSource, UndeleteConstraintSource } from './constraint-source.ts';
 import { undeleteRequiredKinds } from './issue-kinds.ts';
 import { renumberDuplicateIssues } from './issue-numbers.ts';
@@ -32,8 +32,9 @@ export async function resolveConstraintViolations(
   changes: RecordChange[],
   timestamp: string,
 ): Promise<AnyRecord[]> {
-  return keepLastById([
-    ...(await resolveUndeleteViolations(source, changes)),
-    ...(await renumberDuplicateIssues(source, changes, timestamp)),
+  const recordLists = await Promise.all([
+    resolveUndeleteViolations(source, changes),
+    renumberDuplicateIssues(source, changes, timestamp),
   ]);
+  return keepLastById(recordLists.flat());
 }

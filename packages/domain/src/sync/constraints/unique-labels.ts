@@ -1,6 +1,6 @@
 import { type AnyRecord, getFieldValue, MAX_LABEL_LENGTH } from '../../records/index.ts';
 import { getUniquenessKey } from '../../rules/versions.ts';
-import type { RecordChange } from '../derive-cascades.ts';
+import type { RecordChange } from '../change-set.ts';
 import {
   filterChanges,
   type LabelConstraint,
