@@ -18,12 +18,14 @@ export function applyPush(
 ): Promise<PushOutcome> {
   return runTransaction(database, async (client) => {
     const ownerRecords = new OwnerRecords(client, tables, ownerId);
-    const lastSyncedTime = await ownerRecords.lockOwner();
-    const currentTime = clock.getTime();
-
-    const { changes, rejected } = await mergePushedRecords(ownerRecords, incomingRecords);
+    // A connection runs its statements in order, so the merge reads only after the lock is held.
+    const [lastSyncedTime, { changes, rejected }] = await Promise.all([
+      ownerRecords.lockOwner(),
+      mergePushedRecords(ownerRecords, incomingRecords),
+    ]);
     if (rejected.length > 0) return { rejected };
 
+    const currentTime = clock.getTime();
     const changedRecords = await resolveConstraintViolations(
       createConstraintSource(client, tables, ownerId),
       await deriveCascades(ownerRecords, changes),
@@ -31,9 +33,10 @@ export function applyPush(
     );
     const startTime = changedRecords.length > 0 ? Math.max(currentTime, lastSyncedTime) : lastSyncedTime;
     const watermark = new Date(startTime + changedRecords.length).toISOString();
+    const newIds = new Set(changes.filter(({ previous }) => !previous).map(({ record }) => record.id));
     await Promise.all([
-      ownerRecords.writeRecords(changedRecords, startTime),
       advanceSessionWatermark(client, sessionId, watermark),
+      ownerRecords.writeRecords(changedRecords, newIds, startTime),
     ]);
 
     const records = [...changes.map(({ record }) => record), ...changedRecords];

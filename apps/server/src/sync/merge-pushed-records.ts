@@ -4,21 +4,31 @@ import {
   mergeRecords,
   RECORD_SCHEMAS,
   type RecordChange,
+  type RecordType,
   type Rejection,
 } from '@tracker/domain';
 
 import type { OwnerRecords } from './owner-records.ts';
 import { formatRejectionReason } from './parse-pushed-records.ts';
 
+/** Returns the stored record, of any type, for each id in `records`. */
 async function findStoredRecords(ownerRecords: OwnerRecords, records: AnyRecord[]): Promise<Map<string, AnyRecord>> {
   const storedRecords = new Map<string, AnyRecord>();
-  if (records.length === 0) return storedRecords;
 
-  const storedTypes = await ownerRecords.findRecordTypes(records.map((record) => record.id));
-  for (const [type, rows] of Map.groupBy(storedTypes, (row) => row.type)) {
-    const ids = rows.map((row) => row.id);
-    for (const record of await ownerRecords.findRecordsByIds(type, ids)) storedRecords.set(record.id, record);
+  async function loadRecords(keys: { id: string; type: RecordType }[]): Promise<void> {
+    const lookups = [...Map.groupBy(keys, (key) => key.type)].map(([type, typeKeys]) =>
+      ownerRecords.findRecordsByIds(
+        type,
+        typeKeys.map((key) => key.id),
+      ),
+    );
+    for (const record of (await Promise.all(lookups)).flat()) storedRecords.set(record.id, record);
   }
+
+  // An edited record is usually in its own table, which saves the search through all of them.
+  await loadRecords(records.filter((record) => record.updatedAt !== record.createdAt));
+  const remainingIds = records.map((record) => record.id).filter((id) => !storedRecords.has(id));
+  await loadRecords(await ownerRecords.findRecordTypes(remainingIds));
   return storedRecords;
 }
 

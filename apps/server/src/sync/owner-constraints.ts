@@ -43,7 +43,7 @@ export function createConstraintSource(client: pg.PoolClient, tables: RecordTabl
 
     async findIssueKinds() {
       const rows = await selectRows<{ record: IssueKind }>(
-        `SELECT ${tables.issue_kinds.jsonExpression} AS record FROM issue_kinds WHERE owner_id = $1 ORDER BY sort_order`,
+        `SELECT ${tables.issue_kinds.jsonExpression}::json AS record FROM issue_kinds WHERE owner_id = $1 ORDER BY sort_order`,
       );
       return rows.map((row) => row.record);
     },

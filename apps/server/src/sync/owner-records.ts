@@ -4,7 +4,11 @@ import type pg from 'pg';
 
 import { createAccountGoneError } from '../http-error.ts';
 import { runPreparedQuery } from './prepared-query.ts';
+import { getColumnValues } from './record-sql.ts';
 import type { RecordTables } from './record-tables.ts';
+
+// PostgreSQL writes one chunk while Node serializes the next.
+const RECORDS_PER_STATEMENT = 100;
 
 // The range test skips a table with one index lookup, which is the usual case for time-ordered ids. LIMIT keeps the
 // lateral subquery a primary key lookup per id, whatever the table statistics say.
@@ -41,6 +45,7 @@ export class OwnerRecords implements RecordSource {
 
   /** Returns the type of each of `ids` that is stored, in any table. */
   async findRecordTypes(ids: string[]): Promise<{ id: string; type: RecordType }[]> {
+    if (ids.length === 0) return [];
     const sortedIds = ids.toSorted();
     const { rows } = await this.client.query<{ id: string; type: RecordType }>({
       name: 'find_record_types',
@@ -69,24 +74,29 @@ export class OwnerRecords implements RecordSource {
     );
   }
 
-  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. */
-  async writeRecords(records: AnyRecord[], startTime: number): Promise<void> {
-    const statements: Promise<unknown>[] = [];
+  /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. No stored record has one of `newIds`. */
+  async writeRecords(records: AnyRecord[], newIds: Set<string>, startTime: number): Promise<void> {
+    const ownerStatement = 'UPDATE owners SET last_synced_at = $2 WHERE id = $1';
+    const writes = [
+      runPreparedQuery(this.client, ownerStatement, [this.ownerId, new Date(startTime + records.length)]),
+    ];
+
     let syncedTime = startTime;
     for (const [type, typeRecords] of Map.groupBy(records, (record) => record.type)) {
-      const values = [JSON.stringify(typeRecords), new Date(syncedTime)];
-      statements.push(runPreparedQuery(this.client, this.tables[type].upsertStatement, values));
-      syncedTime += typeRecords.length;
+      const { columns, insertStatement, upsertStatement } = this.tables[type];
+      for (let offset = 0; offset < typeRecords.length; offset += RECORDS_PER_STATEMENT) {
+        const chunk = typeRecords.slice(offset, offset + RECORDS_PER_STATEMENT);
+        const statement = chunk.every((record) => newIds.has(record.id)) ? insertStatement : upsertStatement;
+        const values = [new Date(syncedTime), chunk.length, ...getColumnValues(columns, chunk)];
+        writes.push(runPreparedQuery(this.client, statement, values));
+        syncedTime += chunk.length;
+      }
     }
-    const ownerStatement = 'UPDATE owners SET last_synced_at = $2 WHERE id = $1';
-    await Promise.all([
-      ...statements,
-      runPreparedQuery(this.client, ownerStatement, [this.ownerId, new Date(syncedTime)]),
-    ]);
+    await Promise.all(writes);
   }
 
   private buildSelect(type: RecordType): string {
-    return `SELECT ${this.tables[type].jsonExpression} AS record FROM ${type} WHERE owner_id = $1`;
+    return `SELECT ${this.tables[type].jsonExpression}::json AS record FROM ${type} WHERE owner_id = $1`;
   }
 
   private selectRecordsByIds(type: RecordType, ids: string[], condition: string): Promise<AnyRecord[]> {

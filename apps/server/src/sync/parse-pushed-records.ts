@@ -24,7 +24,7 @@ const COMPILED_SCHEMAS = new Map<unknown, (typeof RECORD_SCHEMAS)[RecordType]>(
   RECORD_TYPES.map((type) => [type, z.compile(RECORD_SCHEMAS[type])]),
 );
 
-interface PushedRecord {
+export interface PushedRecord {
   /** The fields as sent, before schema defaults and normalization. */
   sentValues: FieldValues;
   record: AnyRecord;

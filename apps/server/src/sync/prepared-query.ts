@@ -1,6 +1,6 @@
-import { hash } from 'node:crypto';
-
 import type pg from 'pg';
+
+const statementNames = new Map<string, string>();
 
 /** Runs a statement that each connection parses only once. `text` must be one of a fixed set. */
 export async function runPreparedQuery<Row extends pg.QueryResultRow>(
@@ -8,6 +8,7 @@ export async function runPreparedQuery<Row extends pg.QueryResultRow>(
   text: string,
   values: unknown[],
 ): Promise<Row[]> {
-  const { rows } = await client.query<Row>({ name: hash('sha1', text), text, values });
+  if (!statementNames.has(text)) statementNames.set(text, `statement_${statementNames.size}`);
+  const { rows } = await client.query<Row>({ name: statementNames.get(text), text, values });
   return rows;
 }

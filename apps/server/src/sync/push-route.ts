@@ -1,13 +1,19 @@
-import { pushBodySchema, WATERMARK_HEADER } from '@tracker/domain';
+import { type AnyRecord, getFieldValue, pushBodySchema, WATERMARK_HEADER } from '@tracker/domain';
 import isEqual from 'fast-deep-equal';
 
 import type { App } from '../dependencies.ts';
 import { applyPush } from './apply-push.ts';
-import { parsePushedRecords } from './parse-pushed-records.ts';
+import { parsePushedRecords, type PushedRecord } from './parse-pushed-records.ts';
 import type { SyncDependencies } from './sync-dependencies.ts';
 import { verifyWatermark } from './watermarks.ts';
 
 const MAX_PUSH_BYTES = 16_000_000;
+
+/** A conflict is any record whose result differs from what was sent, by a merge or by normalization. */
+function isConflict({ record, sentValues }: PushedRecord, result: AnyRecord | undefined): boolean {
+  if (!isEqual(result, record)) return true;
+  return Object.keys(sentValues).some((field) => !isEqual(sentValues[field], getFieldValue(record, field)));
+}
 
 export function registerPushRoute(app: App, dependencies: SyncDependencies): void {
   app.post(
@@ -31,9 +37,8 @@ export function registerPushRoute(app: App, dependencies: SyncDependencies): voi
 
       const { results, watermark } = outcome;
       reply.header(WATERMARK_HEADER, watermark);
-      // A conflict is any record whose result differs from what was sent.
       return pushedRecords
-        .filter(({ record, sentValues }) => !isEqual(results.get(record.id), { ...record, ...sentValues }))
+        .filter((pushedRecord) => isConflict(pushedRecord, results.get(pushedRecord.record.id)))
         .map(({ record }) => results.get(record.id));
     },
   );

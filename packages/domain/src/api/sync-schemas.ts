@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { RECORD_TYPES, timestampSchema } from '../records/index.ts';
+import { type FieldValues, RECORD_TYPES, timestampSchema } from '../records/index.ts';
 
 export const DEFAULT_BATCH_SIZE = 200;
 export const MAX_BATCH_SIZE = 1000;
@@ -35,16 +35,16 @@ export const pullResponseSchema = z.object({
   checkpoint: checkpointSchema.nullable(),
 });
 
+const sentRecordSchema = z.custom<FieldValues & { id: string }>((value) => typeof Object(value).id === 'string', {
+  error: 'must be an object with a string id',
+});
+
 /** Validates the envelope only. Records are validated one by one, so that a 422 can name each invalid one. */
 export const pushBodySchema = z
   .array(z.unknown())
   .max(MAX_BATCH_SIZE, { error: `a push must hold at most ${MAX_BATCH_SIZE} records` })
   // Piped, so that the rows of an oversized push are not validated.
-  .pipe(
-    z.array(
-      z.object({ newDocumentState: z.looseObject({ id: z.string() }), assumedMasterState: z.unknown().optional() }),
-    ),
-  );
+  .pipe(z.array(z.object({ newDocumentState: sentRecordSchema, assumedMasterState: z.unknown().optional() })));
 
 export const pushResponseSchema = z.array(serverRecordSchema);
 
