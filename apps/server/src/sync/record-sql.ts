@@ -8,6 +8,9 @@ export interface Column {
   isNullable: boolean;
 }
 
+/** A value of these types is a string without any character that JSON or an array literal escapes. */
+const UNESCAPED_TYPES = ['uuid', 'timestamptz'];
+
 /** PostgreSQL names an array type after its element type, with a leading underscore. */
 function isArrayColumn({ sqlType }: Column): boolean {
   return sqlType.startsWith('_');
@@ -19,7 +22,7 @@ function getJsonFormat({ name, sqlType, isNullable }: Column): { specifier: stri
     sqlType === 'timestamptz' ? `to_char("${name}" AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : `"${name}"`;
 
   if (isNullable) return { specifier: '%s', argument: `coalesce(to_json(${value}), 'null')` };
-  if (['uuid', 'timestamptz'].includes(sqlType)) return { specifier: '"%s"', argument: value };
+  if (UNESCAPED_TYPES.includes(sqlType)) return { specifier: '"%s"', argument: value };
   if (['json', 'jsonb', 'int4', 'int8'].includes(sqlType)) return { specifier: '%s', argument: value };
   return { specifier: '%s', argument: `to_json(${value})` };
 }
@@ -53,11 +56,20 @@ export function buildUpsertStatement(type: RecordType, columns: Column[]): strin
     ON CONFLICT (owner_id, id) DO UPDATE SET synced_at = excluded.synced_at, ${assignments.join(', ')}`;
 }
 
-/** Returns one array per column. */
-export function getColumnValues(columns: Column[], records: AnyRecord[]): unknown[][] {
-  return columns.map((column) => {
-    const values = records.map((record) => getFieldValue(record, column.field));
-    // `unnest` would flatten nested arrays. `toPostgres` makes pg send each as one text element.
-    return isArrayColumn(column) ? values.map((value) => ({ toPostgres: () => value })) : values;
-  });
+function toArrayParameter(column: Column, values: unknown[]): unknown {
+  // `unnest` would flatten nested arrays. `toPostgres` makes pg send each as one text element.
+  if (isArrayColumn(column)) return values.map((value) => ({ toPostgres: () => value }));
+  // pg would escape each element, which these validated values never need.
+  if (UNESCAPED_TYPES.includes(column.sqlType)) return `{${values.map((value) => value ?? 'NULL').join(',')}}`;
+  return values;
+}
+
+/** Returns one array parameter per column. */
+export function getColumnValues(columns: Column[], records: AnyRecord[]): unknown[] {
+  return columns.map((column) =>
+    toArrayParameter(
+      column,
+      records.map((record) => getFieldValue(record, column.field)),
+    ),
+  );
 }
