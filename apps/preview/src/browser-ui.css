@@ -14,6 +14,13 @@ div:has(+ input[role='switch']) {
   background-color: #fff !important;
 }
 
+/* A covered screen keeps its layout on a phone. With React Navigation's `display: none`, a covered list measures its
+   rows as 0 high, and so mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+}
+
 dialog {
   color-scheme: light dark;
   background: light-dark(#fff, #252931);
