@@ -44,17 +44,18 @@ function BuildForm({ projectId, versionId, build, initialDeployments, choices }:
     deployments: initialDeployments,
   });
 
-  function saveBuild(
+  async function saveBuild(
     { deployments, ...fields }: BuildFormValues,
     { deployments: editedDeployments = initialDeployments, ...changes }: Partial<BuildFormValues>,
-  ): Promise<Build | boolean> {
+  ): Promise<Build> {
     if (!build) return createBuild(store, fields, deployments);
 
     const deploymentChanges = diffDeployments(initialDeployments, editedDeployments);
-    if (deploymentChanges.removedIds.length === 0) return updateBuild(store, build.id, changes, deploymentChanges);
-    return runUndoableDeletion(deploymentChanges.removedIds, async () => {
-      await updateBuild(store, build.id, changes, deploymentChanges);
-    });
+    const updatedBuild = await updateBuild(store, build.id, changes, deploymentChanges);
+    // Only offers Undo. An error inside it would appear in an alert, and not beside its field.
+    if (deploymentChanges.removedIds.length > 0)
+      await runUndoableDeletion(deploymentChanges.removedIds, async () => {});
+    return updatedBuild;
   }
 
   return (

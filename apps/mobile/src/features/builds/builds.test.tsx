@@ -36,7 +36,7 @@ async function insertBuild(store: RecordStore) {
     deployedAt: build.builtAt,
     note: 'First try',
   });
-  return { buildId: build.id, deploymentId: deployment.id, testFlightId: testFlight.id };
+  return { versionId, buildId: build.id, deploymentId: deployment.id, testFlightId: testFlight.id };
 }
 
 async function openBuildEditor(buttonName: string) {
@@ -60,6 +60,19 @@ test('a duplicate number is rejected', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('Build number already used')).toBeOnTheScreen();
+});
+
+test('a duplicate number is reported beside its field when a deployment is also removed', async () => {
+  const device = await openBuildEditor('88');
+  await writeRemotely(device, (store) =>
+    insertRecord(store, 'builds', { versionId: device.fixture.versionId, number: '89' }),
+  );
+  await pressButton('Remove deployment 1');
+  await enterText('Build number', '89');
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Build number already used');
 });
 
 test('a build includes several deliverables', async () => {
