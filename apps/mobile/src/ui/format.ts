@@ -1,12 +1,22 @@
 import { parseCalendarDate } from '@tracker/domain';
 
+const MINUTE_MS = 60_000;
+
+/** `toLocaleDateString` creates an `Intl.DateTimeFormat` at each call, which takes far longer than the formatting. */
+export function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: Date) => string {
+  // A format keeps the time zone of its creation, while the device's can change. It gets the local time as UTC instead.
+  const format = new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  return (date) => format.format(date.getTime() - date.getTimezoneOffset() * MINUTE_MS);
+}
+
+const formatDayWithoutYear = createDateFormatter({ day: 'numeric', month: 'short' });
+const formatDayWithYear = createDateFormatter({ day: 'numeric', month: 'short', year: 'numeric' });
+const formatMonthWithYear = createDateFormatter({ month: 'long', year: 'numeric' });
+const formatTime = createDateFormatter({ hour: 'numeric', minute: '2-digit' });
+
 function formatDay(date: Date, currentTime: number): string {
   const isCurrentYear = date.getFullYear() === new Date(currentTime).getFullYear();
-  return date.toLocaleDateString(undefined, {
-    day: 'numeric',
-    month: 'short',
-    year: isCurrentYear ? undefined : 'numeric',
-  });
+  return isCurrentYear ? formatDayWithoutYear(date) : formatDayWithYear(date);
 }
 
 /** Formats a `YYYY-MM-DD` date, with its year unless that is the current one. */
@@ -19,8 +29,7 @@ export function formatTimestampDay(timestamp: string, currentTime: number): stri
 }
 
 export function formatTimestamp(timestamp: string, currentTime: number): string {
-  const time = new Date(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
-  return `${formatTimestampDay(timestamp, currentTime)}, ${time}`;
+  return `${formatTimestampDay(timestamp, currentTime)}, ${formatTime(new Date(timestamp))}`;
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -38,7 +47,7 @@ export function getFirstLine(text: string): string {
 
 /** Returns, for example, "January 2027". */
 export function formatMonth(calendarDate: string): string {
-  return parseCalendarDate(calendarDate).toLocaleDateString(undefined, { month: 'long', year: 'numeric' });
+  return formatMonthWithYear(parseCalendarDate(calendarDate));
 }
 
 // A flag, or one code point with its accents, skin tone and joined emoji. Hermes has no `Intl.Segmenter`.

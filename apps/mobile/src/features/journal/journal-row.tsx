@@ -9,10 +9,13 @@ import { useAppNavigation } from '../../navigation/route-types.ts';
 import { ActionableRow } from '../../ui/actionable-row.tsx';
 import { AppText } from '../../ui/app-text.tsx';
 import { Chip, ChipGroup } from '../../ui/chip.tsx';
-import { formatCalendarDate, getFirstLine } from '../../ui/format.ts';
+import { createDateFormatter, formatCalendarDate, getFirstLine } from '../../ui/format.ts';
 import { useServices } from '../../ui/services-context.ts';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { CATEGORY_STYLES } from './journal-categories.ts';
+
+const formatShortWeekday = createDateFormatter({ weekday: 'short' });
+const formatShortMonth = createDateFormatter({ month: 'short' });
 
 interface JournalRowProps {
   entry: JournalListItem;
@@ -25,7 +28,7 @@ function DayColumn({ entry, variant }: JournalRowProps): ReactNode {
   return (
     <View style={styles.day}>
       <AppText variant="chip" color="textSecondary" style={styles.dayCaption}>
-        {date.toLocaleDateString(undefined, variant === 'list' ? { weekday: 'short' } : { month: 'short' })}
+        {variant === 'list' ? formatShortWeekday(date) : formatShortMonth(date)}
       </AppText>
       <AppText variant="headline">{date.getDate()}</AppText>
     </View>
