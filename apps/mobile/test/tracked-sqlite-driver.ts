@@ -1,6 +1,5 @@
 import type { SqliteDatabase, SqliteDriver } from '@tracker/client';
 
-/** Adds `closeDatabases`, after which the app can write nothing more, as in a killed process. */
 export function trackOpenDatabases(driver: SqliteDriver) {
   const openDatabases = new Set<SqliteDatabase>();
 
@@ -15,6 +14,12 @@ export function trackOpenDatabases(driver: SqliteDriver) {
       openDatabases.add(database);
       return { ...database, close: () => closeDatabase(database) };
     },
+    /** Afterwards the app can write nothing more, as in a killed process. */
     closeDatabases: () => Promise.all([...openDatabases].map(closeDatabase)),
+    async hasRecordWithText(text: string) {
+      // The session's database opens after the device's.
+      const database = [...openDatabases].at(-1)!;
+      return (await database.executeStatement('SELECT 1 FROM records WHERE instr(document, ?)', [text])).length > 0;
+    },
   };
 }

@@ -1,8 +1,11 @@
 import type { RecordStore } from '@tracker/client';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useMemo, useState } from 'react';
-import type { Observable } from 'rxjs';
+import { filter, Observable } from 'rxjs';
 
+import { type AppNavigation, useAppNavigation } from '../navigation/route-types.ts';
+import { batchResults } from './batch-results.ts';
+import { pauseQuery } from './pause-query.ts';
 import { useStore } from './session-context.ts';
 
 const PAGE_SIZE = 50;
@@ -22,21 +25,38 @@ export function useObservable<Value>(source$: Observable<Value>): Value | undefi
   return state.value;
 }
 
+/** iOS shows a screen from the start of a back transition, and focuses it only at the end. */
+function observeAppearances(navigation: AppNavigation): Observable<void> {
+  return new Observable((subscriber) => {
+    subscriber.add(navigation.addListener('transitionStart', () => subscriber.next()));
+    subscriber.add(navigation.addListener('focus', () => subscriber.next()));
+  });
+}
+
 /**
  * Subscribes to a module-level `observe…` function of the client. `parameters` are compared by value. When they
  * change, the previous result stays until the new one arrives, so that a list does not flicker.
+ *
+ * After a write, the query of a hidden screen runs again only when that screen appears.
  */
 export function useLiveQuery<Parameters extends unknown[], Result>(
   observeQuery: (store: RecordStore, ...parameters: Parameters) => Observable<Result>,
   ...parameters: Parameters
 ): Result | undefined {
   const store = useStore();
+  const navigation = useAppNavigation();
   const [stableParameters, setStableParameters] = useState(parameters);
   if (!isEqual(stableParameters, parameters)) setStableParameters(parameters);
 
-  return useObservable(
-    useMemo(() => observeQuery(store, ...stableParameters), [observeQuery, store, stableParameters]),
+  const results$ = useMemo(
+    () =>
+      pauseQuery(batchResults(observeQuery(store, ...stableParameters)), {
+        pauses$: store.writtenDocuments$.pipe(filter(() => !navigation.isFocused())),
+        resumptions$: observeAppearances(navigation),
+      }),
+    [observeQuery, store, navigation, stableParameters],
   );
+  return useObservable(results$);
 }
 
 /** `useLiveQuery` for a query whose last parameter is a row limit. Spread the result onto a `ListScreen`. */

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { deleteRecord, updateProject } from '@tracker/client';
 import { insertRecord } from '@tracker/client/test';
 
-import { renderApp } from '../../../test/render-app.tsx';
+import { renderApp, type TestDevice } from '../../../test/render-app.tsx';
 import {
   enterText,
   findButton,
@@ -20,8 +20,8 @@ async function openProjectEditor() {
   return device;
 }
 
-function waitForTextBehindEditor(text: string) {
-  return screen.findByText(text, { includeHiddenElements: true });
+function waitUntilPulled({ services }: TestDevice, text: string) {
+  return waitFor(async () => expect(await services.sqlite.hasRecordWithText(text)).toBe(true));
 }
 
 test.each([
@@ -86,7 +86,7 @@ describe('during a remote edit', () => {
     await writeRemotely(device, (store) =>
       updateProject(store, device.fixture.id, { name: 'Remote name', description: 'Remote description' }),
     );
-    await waitForTextBehindEditor('Remote name');
+    await waitUntilPulled(device, 'Remote name');
   });
 
   test('the form keeps the typed text', () => {
@@ -103,8 +103,11 @@ describe('during a remote edit', () => {
 test('a failed save keeps the typed text', async () => {
   const device = await openProjectEditor();
   await enterText('Name', 'Typed');
-  await writeRemotely(device, (store) => deleteRecord(store, 'projects', device.fixture.id));
-  await waitForTextBehindEditor('No projects yet — create your first');
+  await writeRemotely(device, async (store) => {
+    await updateProject(store, device.fixture.id, { name: 'Deleted remotely' });
+    await deleteRecord(store, 'projects', device.fixture.id);
+  });
+  await waitUntilPulled(device, 'Deleted remotely');
 
   await pressButton('Save');
   await screen.findByText("Couldn't save");
