@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 
 import { InputScrollView, useContentPadding } from './screen.tsx';
 import { LoadingState } from './status-views.tsx';
@@ -13,6 +13,7 @@ interface ListScreenProps<Item> {
   /** Undefined while loading. */
   items: Item[] | undefined;
   getKey(item: Item): string;
+  /** A new `renderItem` or `getGroupKey` renders every cell, so a list with a search field passes constant ones. */
   renderItem(item: Item, position: CellPosition): ReactElement;
   /** Starts a new group wherever the key changes. `position` is then relative to the group. */
   getGroupKey?(item: Item): string;
@@ -41,10 +42,15 @@ export function ListScreen<Item>({
   const padding = useContentPadding();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function isSameGroup(item: Item, neighborIndex: number): boolean {
-    const neighbor = items?.[neighborIndex];
-    return neighbor !== undefined && getGroupKey?.(neighbor) === getGroupKey?.(item);
-  }
+  const renderCell = useCallback(
+    ({ item, index }: ListRenderItemInfo<Item>) => {
+      function isSameGroup(neighbor: Item | undefined): boolean {
+        return neighbor !== undefined && getGroupKey?.(neighbor) === getGroupKey?.(item);
+      }
+      return renderItem(item, { isFirst: !isSameGroup(items?.[index - 1]), isLast: !isSameGroup(items?.[index + 1]) });
+    },
+    [items, renderItem, getGroupKey],
+  );
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -56,9 +62,7 @@ export function ListScreen<Item>({
     <FlashList
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item, index }) =>
-        renderItem(item, { isFirst: !isSameGroup(item, index - 1), isLast: !isSameGroup(item, index + 1) })
-      }
+      renderItem={renderCell}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListEmptyComponent={items ? emptyState : <LoadingState />}

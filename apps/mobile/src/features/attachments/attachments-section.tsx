@@ -1,6 +1,6 @@
 import { observeAttachments } from '@tracker/client';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useLiveQuery } from '../../data/use-live-query.ts';
 import { useAppNavigation } from '../../navigation/route-types.ts';
@@ -11,7 +11,7 @@ import { AttachmentProgressRow } from './attachment-progress-row.tsx';
 import { AttachmentRow } from './attachment-row.tsx';
 import { useAttachmentSources } from './use-attachment-sources.ts';
 
-export function AttachmentsSection({ issueId }: { issueId: string }): ReactNode {
+export const AttachmentsSection = memo(function AttachmentsSection({ issueId }: { issueId: string }): ReactNode {
   const navigation = useAppNavigation();
   const { fileStore } = useServices();
   const attachments = useLiveQuery(observeAttachments, fileStore, issueId, PREVIEW_LIMIT);
@@ -29,4 +29,4 @@ export function AttachmentsSection({ issueId }: { issueId: string }): ReactNode 
       />
     </Section>
   );
-}
+});

@@ -3,12 +3,12 @@ import { formatIssueLink } from '@tracker/domain';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { toast } from 'sonner-native';
 
 import { useRefreshHandler } from '../../data/session-context.ts';
 import { useLiveQuery, usePagedQuery } from '../../data/use-live-query.ts';
-import type { ScreenProps } from '../../navigation/route-types.ts';
+import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowCell } from '../../ui/card.tsx';
 import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
@@ -22,37 +22,49 @@ import { useCloseOnDeletion, useRecordDeletion } from '../records/use-record-del
 import { IssueOverview } from './issue-overview.tsx';
 import { TimelineRow } from './timeline-row.tsx';
 
-export function IssueDetailScreen({ navigation, route }: ScreenProps<'IssueDetail'>): ReactNode {
-  const { issueId } = route.params;
-  const detail = useLiveQuery(observeIssueDetail, issueId);
-  const timeline = usePagedQuery(observeIssueTimeline, issueId);
+const IssueHeader = memo(function IssueHeader({ issueId, title }: { issueId: string; title: string }): ReactNode {
+  const navigation = useAppNavigation();
   const getDeletion = useRecordDeletion('issues');
-  const refreshRecords = useRefreshHandler();
   const { clipboard } = useServices();
-  useCloseOnDeletion(issueId);
-
-  function openNewNote(): void {
-    navigation.navigate('NoteEdit', { issueId });
-  }
 
   async function copyLink(): Promise<void> {
     await clipboard.setText(formatIssueLink(issueId));
     toast('Link copied');
   }
 
+  return (
+    <ScreenHeader title="">
+      <IconButton
+        icon={MessageSquarePlus}
+        label="New note"
+        onPress={() => navigation.navigate('NoteEdit', { issueId })}
+      />
+      <IconButton icon={Pencil} label="Edit issue" onPress={() => navigation.navigate('IssueEdit', { issueId })} />
+      <MenuButton
+        icon={Ellipsis}
+        label="Issue actions"
+        items={[{ label: 'Copy link', onSelect: copyLink }, getDeletion(issueId, title).action]}
+      />
+    </ScreenHeader>
+  );
+});
+
+export function IssueDetailScreen({ navigation, route }: ScreenProps<'IssueDetail'>): ReactNode {
+  const { issueId } = route.params;
+  const detail = useLiveQuery(observeIssueDetail, issueId);
+  const timeline = usePagedQuery(observeIssueTimeline, issueId);
+  const refreshRecords = useRefreshHandler();
+  useCloseOnDeletion(issueId);
+
+  function openNewNote(): void {
+    navigation.navigate('NoteEdit', { issueId });
+  }
+
   if (detail === undefined) return <LoadingState />;
   if (detail === null) return <MissingRecord type="issues" />;
   return (
     <>
-      <ScreenHeader title="">
-        <IconButton icon={MessageSquarePlus} label="New note" onPress={openNewNote} />
-        <IconButton icon={Pencil} label="Edit issue" onPress={() => navigation.navigate('IssueEdit', { issueId })} />
-        <MenuButton
-          icon={Ellipsis}
-          label="Issue actions"
-          items={[{ label: 'Copy link', onSelect: copyLink }, getDeletion(issueId, detail.issue.title).action]}
-        />
-      </ScreenHeader>
+      <IssueHeader issueId={issueId} title={detail.issue.title} />
       <ListScreen
         {...timeline}
         getKey={(entry) => entry.id}

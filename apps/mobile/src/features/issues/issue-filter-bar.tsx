@@ -1,6 +1,7 @@
 import { type IssueFilter, observeIssueKinds, observeOccupiedStages, observeVersionChoices } from '@tracker/client';
 import { getVisibleStages, type Stage } from '@tracker/domain';
-import type { ReactNode } from 'react';
+import isEqual from 'fast-deep-equal';
+import { memo, type ReactNode } from 'react';
 
 import { useFeature, useSettings } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
@@ -20,7 +21,7 @@ function getStageState(stage: Stage): IssueFilter['state'] {
   return stage === 'closed' ? 'closed' : 'open';
 }
 
-export function IssueFilterBar({
+export const IssueFilterBar = memo(function IssueFilterBar({
   filter,
   onChange,
 }: {
@@ -89,4 +90,4 @@ export function IssueFilterBar({
       {hasLabels && <LabelFilterPill value={filter.label} onChange={(label) => onChange({ label })} />}
     </PillBar>
   );
-}
+}, isEqual);

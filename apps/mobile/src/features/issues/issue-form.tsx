@@ -50,6 +50,17 @@ function getDraftTarget({ issue, newIssueDefaults, prefill }: IssueFormProps): D
   );
 }
 
+interface ProjectFieldProps {
+  control: Control<IssueFormValues>;
+  projectId: string;
+  onChange(): void;
+}
+
+function ProjectField({ control, projectId, onChange }: ProjectFieldProps): ReactNode {
+  const options = useProjectOptions(projectId);
+  return <PickerField control={control} name="projectId" label="Project" options={options} onChange={onChange} />;
+}
+
 function VersionFields({ control, projectId }: { control: Control<IssueFormValues>; projectId: string }): ReactNode {
   const options = useVersionOptions(projectId);
   return (
@@ -74,7 +85,6 @@ export function IssueForm(props: IssueFormProps): ReactNode {
   const draft = useDraft(form, getDraftTarget(props));
   const { control, setValue } = form;
   const [projectId, reporterId] = useWatch({ control, name: ['projectId', 'reporterId'] });
-  const projectOptions = useProjectOptions(projectId);
 
   useEffect(() => {
     if (selectedReporterId) setValue('reporterId', selectedReporterId, { shouldDirty: true });
@@ -94,15 +104,7 @@ export function IssueForm(props: IssueFormProps): ReactNode {
       onSave={saveIssue}
     >
       <TextField control={control} name="title" label="Title" autoFocus onNext={() => form.setFocus('description')} />
-      {!issue && (
-        <PickerField
-          control={control}
-          name="projectId"
-          label="Project"
-          options={projectOptions}
-          onChange={clearVersions}
-        />
-      )}
+      {!issue && <ProjectField control={control} projectId={projectId} onChange={clearVersions} />}
       <TextField
         control={control}
         name="description"

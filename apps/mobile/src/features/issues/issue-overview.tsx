@@ -1,6 +1,6 @@
 import { type IssueDetail, updateIssue } from '@tracker/client';
-import { formatEmailSubject } from '@tracker/domain';
-import type { ReactNode } from 'react';
+import { formatEmailSubject, type Issue } from '@tracker/domain';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../data/session-context.ts';
@@ -16,10 +16,26 @@ import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { DuplicateLinks } from './duplicate-links.tsx';
 import { IssueHeading } from './issue-heading.tsx';
 
-/** The part of Issue Detail above the history. */
-export function IssueOverview(detail: IssueDetail): ReactNode {
-  const { issue, project, original, reporter, stageEnteredAt } = detail;
+const DescriptionCard = memo(function DescriptionCard({
+  id,
+  projectId,
+  description,
+}: Pick<Issue, 'id' | 'projectId' | 'description'>): ReactNode {
   const store = useStore();
+  return (
+    <Card>
+      <Markdown
+        source={description}
+        projectId={projectId}
+        onChange={(text) => updateIssue(store, id, { description: text })}
+      />
+    </Card>
+  );
+});
+
+/** The part of Issue Detail above the history. */
+export const IssueOverview = memo(function IssueOverview(detail: IssueDetail): ReactNode {
+  const { issue, project, original, reporter, stageEnteredAt } = detail;
   const hasAttachments = useFeature('attachments');
   const hasVersions = useFeature('versions');
   const version = hasVersions ? detail.version : null;
@@ -32,13 +48,7 @@ export function IssueOverview(detail: IssueDetail): ReactNode {
       <DuplicateLinks issue={issue} original={original} />
       <TextConflictNotice recordId={issue.id} />
       {issue.description !== '' && (
-        <Card>
-          <Markdown
-            source={issue.description}
-            projectId={issue.projectId}
-            onChange={(description) => updateIssue(store, issue.id, { description })}
-          />
-        </Card>
+        <DescriptionCard id={issue.id} projectId={issue.projectId} description={issue.description} />
       )}
       {reporter && <IssueReporterCard issueId={issue.id} reporter={reporter} subject={emailSubject} />}
       <FixAvailability issue={issue} />
@@ -46,7 +56,7 @@ export function IssueOverview(detail: IssueDetail): ReactNode {
       <LinkedJournalSection issueId={issue.id} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   overview: { gap: 12, marginBottom: 12 },

@@ -105,18 +105,28 @@ export const IssueRow = memo(function IssueRow({ issue, variant }: IssueRowProps
 interface SelectableIssueRowProps {
   issue: IssueListItem;
   isSelected: boolean;
-  onToggle(): void;
+  onToggle(issue: IssueListItem): void;
 }
 
-export function SelectableIssueRow({ issue, isSelected, onToggle }: SelectableIssueRowProps): ReactNode {
+export const SelectableIssueRow = memo(function SelectableIssueRow({
+  issue,
+  isSelected,
+  onToggle,
+}: SelectableIssueRowProps): ReactNode {
   const label = useRowLabel({ issue, variant: 'list' });
   return (
-    <Touchable role="checkbox" aria-checked={isSelected} label={label} onPress={onToggle} style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isSelected}
+      label={label}
+      onPress={() => onToggle(issue)}
+      style={styles.row}
+    >
       <CheckboxIcon isChecked={isSelected} />
       <IssueSummary issue={issue} variant="list" />
     </Touchable>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: 16, paddingVertical: 12 },

@@ -1,10 +1,14 @@
-import { getMatchingIssues, type IssueFilter, type IssueSort, observeIssueList } from '@tracker/client';
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import {
+  getMatchingIssues,
+  type IssueFilter,
+  type IssueListItem,
+  type IssueSort,
+  observeIssueList,
+} from '@tracker/client';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Search from 'lucide-react-native/icons/search';
 import Target from 'lucide-react-native/icons/target';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, type SetStateAction, useCallback, useState } from 'react';
 
 import { useRefreshHandler, useStore } from '../../data/session-context.ts';
 import { useFeature } from '../../data/settings-context.ts';
@@ -12,23 +16,24 @@ import { usePagedQuery } from '../../data/use-live-query.ts';
 import { type ScreenProps, useAppNavigation } from '../../navigation/route-types.ts';
 import { Button } from '../../ui/button.tsx';
 import { RowCell } from '../../ui/card.tsx';
-import { IconButton, MenuButton } from '../../ui/icon-button.tsx';
-import { ListScreen } from '../../ui/list-screen.tsx';
-import type { Option } from '../../ui/option-sheet.tsx';
+import { IconButton } from '../../ui/icon-button.tsx';
+import { type CellPosition, ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
-import { AddButton } from '../../ui/section.tsx';
 import { EmptyState } from '../../ui/status-views.tsx';
 import { SelectionToolbar } from '../issue-selection/selection-toolbar.tsx';
 import { useIssueSelection } from '../issue-selection/use-issue-selection.ts';
 import { IssueFilterBar } from './issue-filter-bar.tsx';
+import { IssueListHeader } from './issue-list-header.tsx';
 import { IssueRow, SelectableIssueRow } from './issue-row.tsx';
 
-const SORT_OPTIONS: Option<IssueSort>[] = [
-  { value: 'updated', label: 'Last updated' },
-  { value: 'priority', label: 'Priority' },
-  { value: 'number', label: 'Number' },
-];
+function renderIssueRow(issue: IssueListItem, position: CellPosition): ReactElement {
+  return (
+    <RowCell {...position}>
+      <IssueRow issue={issue} variant="list" />
+    </RowCell>
+  );
+}
 
 interface IssueListProps {
   initialFilter: IssueFilter;
@@ -50,28 +55,39 @@ function IssueList({ initialFilter, headerAction }: IssueListProps): ReactNode {
     versionId: hasVersions ? selectedFilter.versionId : undefined,
     label: hasLabels ? selectedFilter.label : undefined,
   };
+  const { projectId } = selectedFilter;
   const query = filter.searchText?.trim();
   const issues = usePagedQuery(observeIssueList, filter, sort);
   const isNarrowed = Object.entries(filter).some(
     ([key, value]) => value && value !== initialFilter[key as keyof IssueFilter],
   );
 
-  function replaceFilter(nextFilter: IssueFilter): void {
-    setSelectedFilter(nextFilter);
-    // An action must not reach issues that the new filter hides.
-    if (selectedIssues) setSelectedIssues([]);
-  }
+  const updateFilter = useCallback(
+    (update: SetStateAction<IssueFilter>) => {
+      setSelectedFilter(update);
+      // An action must not reach issues that the new filter hides.
+      setSelectedIssues((selection) => selection && []);
+    },
+    [setSelectedIssues],
+  );
+  const changeFilter = useCallback(
+    (changes: IssueFilter) => updateFilter((currentFilter) => ({ ...currentFilter, ...changes })),
+    [updateFilter],
+  );
+  const startSelection = useCallback(() => setSelectedIssues([]), [setSelectedIssues]);
+  const openNewIssue = useCallback(() => navigation.navigate('IssueEdit', { projectId }), [navigation, projectId]);
 
   async function selectAllIssues(): Promise<void> {
     setSelectedIssues(await getMatchingIssues(store, filter));
   }
 
-  function changeFilter(changes: IssueFilter): void {
-    replaceFilter({ ...selectedFilter, ...changes });
-  }
-
-  function openNewIssue(): void {
-    navigation.navigate('IssueEdit', { projectId: filter.projectId });
+  function renderSelectableRow(issue: IssueListItem, position: CellPosition): ReactElement {
+    const isSelected = selectedIssues?.some(({ id }) => id === issue.id) ?? false;
+    return (
+      <RowCell {...position}>
+        <SelectableIssueRow issue={issue} isSelected={isSelected} onToggle={toggleIssue} />
+      </RowCell>
+    );
   }
 
   return (
@@ -82,37 +98,18 @@ function IssueList({ initialFilter, headerAction }: IssueListProps): ReactNode {
           <Button label="Done" variant="plain" onPress={() => setSelectedIssues(null)} />
         </ScreenHeader>
       ) : (
-        <ScreenHeader title="Issues">
-          {headerAction}
-          <IconButton icon={ListChecks} label="Select issues" onPress={() => setSelectedIssues([])} />
-          <MenuButton
-            icon={ArrowUpDown}
-            label="Sort issues"
-            items={SORT_OPTIONS.map(({ value, label }) => ({
-              label,
-              isChecked: value === sort,
-              onSelect: () => setSort(value),
-            }))}
-          />
-          <AddButton label="New issue" onPress={openNewIssue} />
-        </ScreenHeader>
+        <IssueListHeader
+          action={headerAction}
+          sort={sort}
+          onChangeSort={setSort}
+          onStartSelection={startSelection}
+          onAddIssue={openNewIssue}
+        />
       )}
       <ListScreen
         {...issues}
         getKey={(issue) => issue.id}
-        renderItem={(issue, position) => (
-          <RowCell {...position}>
-            {selectedIssues ? (
-              <SelectableIssueRow
-                issue={issue}
-                isSelected={selectedIssues.some(({ id }) => id === issue.id)}
-                onToggle={() => toggleIssue(issue)}
-              />
-            ) : (
-              <IssueRow issue={issue} variant="list" />
-            )}
-          </RowCell>
-        )}
+        renderItem={selectedIssues ? renderSelectableRow : renderIssueRow}
         header={
           <>
             <SearchField
@@ -120,7 +117,7 @@ function IssueList({ initialFilter, headerAction }: IssueListProps): ReactNode {
               value={filter.searchText ?? ''}
               onChange={(searchText) => changeFilter({ searchText })}
             />
-            <IssueFilterBar filter={filter} onChange={changeFilter} />
+            <IssueFilterBar filter={{ ...filter, searchText: undefined }} onChange={changeFilter} />
           </>
         }
         footer={
@@ -138,7 +135,7 @@ function IssueList({ initialFilter, headerAction }: IssueListProps): ReactNode {
             <EmptyState
               icon={Search}
               title="No matching issues"
-              action={{ label: 'Clear filters', onPress: () => replaceFilter(initialFilter) }}
+              action={{ label: 'Clear filters', onPress: () => updateFilter(initialFilter) }}
             />
           ) : (
             <EmptyState

@@ -1,10 +1,11 @@
 import { setStageChangeNote, type TimelineEntry, updateIssueNote } from '@tracker/client';
 import type { IssueNote, StageChange } from '@tracker/domain';
+import isEqual from 'fast-deep-equal';
 import Hash from 'lucide-react-native/icons/hash';
 import Mail from 'lucide-react-native/icons/mail';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import type { ComponentProps, ReactNode } from 'react';
+import { type ComponentProps, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../data/session-context.ts';
@@ -83,7 +84,13 @@ function StageChangeRow({ stageChange, projectId }: { stageChange: StageChange; 
   );
 }
 
-export function TimelineRow({ entry, projectId }: { entry: TimelineEntry; projectId: string }): ReactNode {
+export const TimelineRow = memo(function TimelineRow({
+  entry,
+  projectId,
+}: {
+  entry: TimelineEntry;
+  projectId: string;
+}): ReactNode {
   const { clock } = useServices();
   if (entry.type === 'issue_notes') return <NoteRow note={entry} projectId={projectId} />;
   if (entry.type === 'stage_changes') return <StageChangeRow stageChange={entry} projectId={projectId} />;
@@ -95,7 +102,7 @@ export function TimelineRow({ entry, projectId }: { entry: TimelineEntry; projec
       detail={formatTimestampDay(entry.sentAt, clock.getTime())}
     />
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   text: { gap: 8, paddingStart: 48, paddingEnd: 16, paddingBottom: 16 },

@@ -1,9 +1,9 @@
-import { type JournalLinks, observeJournalList } from '@tracker/client';
+import { type JournalLinks, type JournalListItem, observeJournalList } from '@tracker/client';
 import type { JournalCategory } from '@tracker/domain';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Search from 'lucide-react-native/icons/search';
 import SquarePen from 'lucide-react-native/icons/square-pen';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useRefreshHandler } from '../../data/session-context.ts';
@@ -12,7 +12,7 @@ import { type ScreenProps, useAppNavigation } from '../../navigation/route-types
 import { RowCell } from '../../ui/card.tsx';
 import { formatMonth } from '../../ui/format.ts';
 import { IconButton } from '../../ui/icon-button.tsx';
-import { ListScreen } from '../../ui/list-screen.tsx';
+import { type CellPosition, ListScreen } from '../../ui/list-screen.tsx';
 import { FilterPill } from '../../ui/pill.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -21,6 +21,34 @@ import { EmptyState } from '../../ui/status-views.tsx';
 import { useProjectOptions } from '../projects/use-project-options.ts';
 import { CATEGORY_OPTIONS } from './journal-categories.ts';
 import { JournalRow } from './journal-row.tsx';
+
+function getMonth(entry: JournalListItem): string {
+  return entry.writtenOn.slice(0, 'YYYY-MM'.length);
+}
+
+function renderEntryRow(entry: JournalListItem, position: CellPosition): ReactElement {
+  return (
+    <View style={position.isLast && styles.groupEnd}>
+      {position.isFirst && <Section title={formatMonth(entry.writtenOn)} />}
+      <RowCell {...position}>
+        <JournalRow entry={entry} variant="list" />
+      </RowCell>
+    </View>
+  );
+}
+
+const JournalHeader = memo(function JournalHeader(links: JournalLinks): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <ScreenHeader title="Journal">
+      <IconButton
+        icon={SquarePen}
+        label="New journal entry"
+        onPress={() => navigation.navigate('JournalEdit', links)}
+      />
+    </ScreenHeader>
+  );
+});
 
 /** `fixedLinks` limits the list to one record's entries, and replaces the project filter. */
 function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
@@ -47,21 +75,12 @@ function JournalList({ fixedLinks }: { fixedLinks?: JournalLinks }): ReactNode {
 
   return (
     <>
-      <ScreenHeader title="Journal">
-        <IconButton icon={SquarePen} label="New journal entry" onPress={openNewEntry} />
-      </ScreenHeader>
+      <JournalHeader {...links} />
       <ListScreen
         {...entries}
         getKey={(entry) => entry.id}
-        getGroupKey={(entry) => entry.writtenOn.slice(0, 'YYYY-MM'.length)}
-        renderItem={(entry, position) => (
-          <View style={position.isLast && styles.groupEnd}>
-            {position.isFirst && <Section title={formatMonth(entry.writtenOn)} />}
-            <RowCell {...position}>
-              <JournalRow entry={entry} variant="list" />
-            </RowCell>
-          </View>
-        )}
+        getGroupKey={getMonth}
+        renderItem={renderEntryRow}
         header={
           <>
             <SearchField label="Search journal" value={searchText} onChange={setSearchText} />

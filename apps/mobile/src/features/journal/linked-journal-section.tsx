@@ -1,5 +1,5 @@
 import { type JournalLinks, observeJournalList } from '@tracker/client';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { useFeature } from '../../data/settings-context.ts';
 import { useLiveQuery } from '../../data/use-live-query.ts';
@@ -11,7 +11,7 @@ import { JournalRow } from './journal-row.tsx';
  * The entries of one record, for example `<LinkedJournalSection issueId={issueId} />`. Renders nothing while the
  * journal is off.
  */
-export function LinkedJournalSection(links: JournalLinks): ReactNode {
+export const LinkedJournalSection = memo(function LinkedJournalSection(links: JournalLinks): ReactNode {
   const navigation = useAppNavigation();
   const hasJournal = useFeature('journal');
   const entries = useLiveQuery(observeJournalList, links, PREVIEW_LIMIT);
@@ -31,4 +31,4 @@ export function LinkedJournalSection(links: JournalLinks): ReactNode {
       />
     </Section>
   );
-}
+});

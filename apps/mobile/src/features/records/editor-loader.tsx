@@ -13,11 +13,18 @@ interface EditorLoaderProps<Type extends RecordType> {
   renderForm(record: RecordOf<Type> | null): ReactNode;
 }
 
-/** Loads the record that an editor starts from. */
-export function EditorLoader<Type extends RecordType>({ type, id, renderForm }: EditorLoaderProps<Type>): ReactNode {
-  const record = useInitialRecord(type, id ?? null);
+function RecordLoader<Type extends RecordType>({
+  type,
+  id,
+  renderForm,
+}: EditorLoaderProps<Type> & { id: string }): ReactNode {
+  const record = useInitialRecord(type, id);
   useEditBase(record);
-  if (id === undefined) return renderForm(null);
   if (record === undefined) return <LoadingState />;
   return record ? renderForm(record) : <MissingRecord type={type} />;
+}
+
+/** Loads the record that an editor starts from. */
+export function EditorLoader<Type extends RecordType>({ type, id, renderForm }: EditorLoaderProps<Type>): ReactNode {
+  return id === undefined ? renderForm(null) : <RecordLoader type={type} id={id} renderForm={renderForm} />;
 }

@@ -2,7 +2,7 @@ import { observeReleaseNotesSource, type ReleaseNotesSource, updateVersion } fro
 import { appendReleaseNotes, formatReleaseNotes, type Version, versionFieldsSchema } from '@tracker/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useStore } from '../../data/session-context.ts';
@@ -22,6 +22,24 @@ import { ShareMenu } from './share-menu.tsx';
 
 const notesFormSchema = versionFieldsSchema.pick({ notes: true });
 
+/** Renders nothing once the notes list every fixed issue. */
+function AppendIssuesButton({
+  form,
+  issues,
+  issueKinds,
+}: ReleaseNotesSource & { form: UseFormReturn<{ notes: string }> }): ReactNode {
+  const notes = useWatch({ control: form.control, name: 'notes' });
+  const extendedNotes = appendReleaseNotes(notes, issues, issueKinds);
+  if (extendedNotes === notes) return null;
+  return (
+    <Button
+      label="Add the fixed issues"
+      icon={Plus}
+      onPress={() => form.setValue('notes', extendedNotes, { shouldDirty: true })}
+    />
+  );
+}
+
 interface ReleaseNotesFormProps extends ReleaseNotesSource {
   version: Version;
   step?: FlowStep;
@@ -33,8 +51,7 @@ function ReleaseNotesForm({ version, issues, issueKinds, step }: ReleaseNotesFor
   const form = useEditorForm(notesFormSchema, {
     notes: isDrafted ? formatReleaseNotes(issues, issueKinds) : version.notes,
   });
-  const notes = useWatch({ control: form.control, name: 'notes' });
-  const extendedNotes = appendReleaseNotes(notes, issues, issueKinds);
+  const hasNotes = useWatch({ control: form.control, name: 'notes', compute: (notes) => notes.trim() !== '' });
 
   /** Resolves with whether the screen closes, which it does outside the release flow. */
   async function saveNotes(values: { notes: string }): Promise<boolean> {
@@ -52,16 +69,10 @@ function ReleaseNotesForm({ version, issues, issueKinds, step }: ReleaseNotesFor
             ? `Drafted from ${formatCount(issues.length, 'fixed issue')}. Reword it as you like.`
             : `Say what is new in ${version.label}.`}
         </AppText>
-        {notes.trim() !== '' && <ShareMenu label="Share these notes" getMarkdown={() => form.getValues('notes')} />}
+        {hasNotes && <ShareMenu label="Share these notes" getMarkdown={() => form.getValues('notes')} />}
       </View>
       <TextField control={form.control} name="notes" label="Release notes" multiline style={styles.notes} />
-      {extendedNotes !== notes && (
-        <Button
-          label="Add the fixed issues"
-          icon={Plus}
-          onPress={() => form.setValue('notes', extendedNotes, { shouldDirty: true })}
-        />
-      )}
+      <AppendIssuesButton form={form} issues={issues} issueKinds={issueKinds} />
     </FormScreen>
   );
 }

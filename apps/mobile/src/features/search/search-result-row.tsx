@@ -28,7 +28,7 @@ function HighlightedText({ text, terms }: { text: string; terms: string[] }): Re
   );
 }
 
-interface SearchResultRowProps {
+export interface SearchResultRowProps {
   result: SearchResult;
   terms: string[];
 }

@@ -1,6 +1,6 @@
 import { type RuleViolation, RuleViolationError } from '@tracker/domain';
 import { type ReactNode, useRef } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { type FieldValues, type Path, type UseFormReturn, useFormState } from 'react-hook-form';
 
 import { Button } from '../button.tsx';
 import { getWriteErrorMessage } from '../error-messages.ts';
@@ -44,8 +44,10 @@ export function FormScreen<Values extends FieldValues>({
 }: FormScreenProps<Values>): ReactNode {
   const { playHaptic } = useServices();
   const showWriteError = useWriteErrorAlert();
+  // Reading `form.formState.isDirty` would render every field at the first keystroke.
+  const { isDirty } = useFormState({ control: form.control });
   const closeScreen = useDiscardGuard({
-    hasChanges: form.formState.isDirty || isPrefilled,
+    hasChanges: isDirty || isPrefilled,
     onKeep: isPrefilled ? undefined : draft?.keepDraft,
     onDiscard: () => draft?.removeDraft('discarded'),
   });
