@@ -141,12 +141,16 @@ test("an entry's name does not decide the path of its file", async () => {
   assert.match(device.fileStore.getUris().join(), /^file:\/\/\/documents\/attachments\/[\w-]+\/[\w-]+\.zip$/);
 });
 
-function replaceManifest(bytes, text) {
-  return zipSync({ ...unzipSync(bytes), 'manifest.json': strToU8(text) });
+function replaceEntry(bytes, name, text) {
+  return zipSync({ ...unzipSync(bytes), [name]: strToU8(text) });
+}
+
+function replaceText(bytes, text, replacement) {
+  return Buffer.from(Buffer.from(bytes).toString('latin1').replace(text, replacement), 'latin1');
 }
 
 function setDeclaredManifestSize(bytes, size) {
-  const archive = Buffer.from(replaceManifest(bytes, ' '.repeat(1_000_000)));
+  const archive = Buffer.from(replaceEntry(bytes, 'manifest.json', ' '.repeat(1_000_000)));
   archive.writeUInt32LE(size, archive.lastIndexOf('PK\x01\x02') + 24);
   return archive;
 }
@@ -155,10 +159,16 @@ for (const [fault, corruptArchive, expectedMessage] of [
   ['is not a ZIP file', () => strToU8('Title\nCrash\n'), /not a ZIP file/],
   ['is another ZIP file', () => NESTED_ZIP, /no manifest\.json/],
   ['is truncated', (bytes) => bytes.subarray(0, -100), /truncated/],
+  ['has a changed byte in a record', (bytes) => replaceText(bytes, 'Tidepool', 'Tidepoll'), /records.* is corrupt/],
   [
-    'has a changed byte',
-    (bytes) => Buffer.from(Buffer.from(bytes).toString('latin1').replace('crash.log', 'crush.log'), 'latin1'),
-    /is corrupt/,
+    'has a changed byte in an attachment',
+    (bytes) => replaceText(bytes, 'crash.log', 'crush.log'),
+    /attachments.* is corrupt/,
+  ],
+  [
+    'holds an invalid record',
+    (bytes) => replaceEntry(bytes, 'records/0000000.json', '[{"type":"issues"}]'),
+    /does not accept/,
   ],
   [
     'lacks an entry',
@@ -167,7 +177,7 @@ for (const [fault, corruptArchive, expectedMessage] of [
   ],
   [
     'has a newer format',
-    (bytes) => replaceManifest(bytes, '{"application":"solo-tracker","formatVersion":99}'),
+    (bytes) => replaceEntry(bytes, 'manifest.json', '{"application":"solo-tracker","formatVersion":99}'),
     /format 99 is newer/,
   ],
   ['inflates past its declared size', (bytes) => setDeclaredManifestSize(bytes, 10), /inflates past/],
@@ -182,3 +192,19 @@ for (const [fault, corruptArchive, expectedMessage] of [
     assert.deepEqual(await getSnapshot(device), expected);
   });
 }
+
+test('a corrupt attachment is detected although the device has that file', async () => {
+  const device = await createDevice();
+  const bytes = await createSampleArchive();
+  await restoreBytes(device, bytes);
+
+  await assert.rejects(restoreBytes(device, replaceText(bytes, 'crash.log', 'crush.log')), /is corrupt/);
+});
+
+test('a refused restore leaves nothing extracted in the cache', async () => {
+  const device = await createDevice();
+
+  await assert.rejects(restoreBytes(device, replaceText(await createSampleArchive(), 'crash.log', 'crush.log')));
+
+  assert.deepEqual(device.fileStore.getUris('file:///cache'), ['file:///cache/picked.zip']);
+});

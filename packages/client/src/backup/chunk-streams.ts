@@ -16,3 +16,9 @@ export async function* reportEachChunk(
     await reportProgress();
   }
 }
+
+/** Reads `chunks` to the end, so that the checks of their source run. */
+export async function discardChunks(chunks: AsyncIterator<Uint8Array>): Promise<void> {
+  let result = await chunks.next();
+  while (!result.done) result = await chunks.next();
+}

@@ -8,6 +8,7 @@ import type { RecordStore } from '../store/record-store.ts';
 import {
   ATTACHMENTS_ENTRY_PREFIX,
   BACKUP_FORMAT_VERSION,
+  encodeJson,
   MANIFEST_ENTRY_NAME,
   RECORDS_ENTRY_PREFIX,
 } from './archive-format.ts';
@@ -15,7 +16,7 @@ import { reportEachChunk } from './chunk-streams.ts';
 import { generateZip, type ZipInput } from './zip-writer.ts';
 
 function createJsonEntry(name: string, value: unknown): ZipInput {
-  return { name, chunks: [new TextEncoder().encode(JSON.stringify(value))] };
+  return { name, chunks: [encodeJson(value)] };
 }
 
 async function* generateEntries(

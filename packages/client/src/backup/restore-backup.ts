@@ -6,13 +6,13 @@ import {
   getStoredFileName,
   getStoredFileUris,
 } from '../attachments/index.ts';
-import { createProgressReporter, type ProgressReporter, type TaskOptions } from '../import/task-progress.ts';
+import { createProgressReporter, type TaskOptions } from '../import/task-progress.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { mergeIntoStore } from '../sync/merge-into-store.ts';
-import { reportEachChunk } from './chunk-streams.ts';
+import { decodeJson } from './archive-format.ts';
+import { collectBytes } from './chunk-streams.ts';
+import { type ArchivedAttachment, extractBackup } from './extract-backup.ts';
 import { createIdMapper, getRelinkedFields, type IdMapper, mapRecordIds } from './purged-ids.ts';
-import { type BackupContents, readArchivedFile, readArchivedRecords, verifyBackup } from './read-backup.ts';
-import type { ZipArchive } from './zip-reader.ts';
 
 /** Merges by the archived field timestamps, so that a newer edit wins. Only `deleted` gets a new timestamp. */
 function getRestoredRecord(stored: AnyRecord | undefined, archived: AnyRecord, context: EditContext): AnyRecord {
@@ -42,34 +42,6 @@ function restorePage(store: RecordStore, records: AnyRecord[], mapId: IdMapper):
   });
 }
 
-/** Returns the number of files that this device lacked. */
-async function restoreFiles(
-  store: RecordStore,
-  archive: ZipArchive,
-  files: BackupContents['files'],
-  reportProgress: ProgressReporter,
-): Promise<number> {
-  const { fileStore } = archive;
-  const storedUris = await getStoredFileUris(store, fileStore);
-  const directoryUri = await getAttachmentDirectoryUri(store, fileStore);
-  const missingFiles = files.filter(({ attachment }) => !storedUris.has(attachment.id));
-  // A file moves into place only when whole, because its presence is what marks it as stored.
-  const partialUri = `${fileStore.cacheDirectoryUri}/restore.partial`;
-
-  try {
-    for (const [index, { entry, attachment }] of missingFiles.entries()) {
-      await fileStore.writeChunks(
-        partialUri,
-        reportEachChunk(readArchivedFile(archive, entry), () => reportProgress(index / missingFiles.length)),
-      );
-      await fileStore.moveFile(partialUri, `${directoryUri}/${getStoredFileName(attachment)}`);
-    }
-  } finally {
-    await fileStore.removePath(partialUri);
-  }
-  return missingFiles.length;
-}
-
 /**
  * Merges a backup into the store, after verifying all of it. An interrupted restore leaves whole records and files,
  * and running it again adds the rest. Throws `ImportError` for an unusable archive.
@@ -81,19 +53,36 @@ export async function restoreBackup(
   options: TaskOptions = {},
 ): Promise<{ recordCount: number; fileCount: number }> {
   const reportProgress = createProgressReporter(options);
-  const archive = { fileStore, uri };
-  const { recordEntries, files } = await verifyBackup(archive, (fraction) => reportProgress(0.3 * fraction));
   const mapId = await createIdMapper(store);
+  const storedUris = await getStoredFileUris(store, fileStore);
 
-  const mappedFiles = files
-    .filter(({ attachment }) => !attachment.deleted || mapId(attachment.id) === attachment.id)
-    .map(({ entry, attachment }) => ({ entry, attachment: { ...attachment, id: mapId(attachment.id) } }));
-  const fileCount = await restoreFiles(store, archive, mappedFiles, (fraction) => reportProgress(0.3 + 0.2 * fraction));
-
-  let recordCount = 0;
-  for (const [index, entry] of recordEntries.entries()) {
-    recordCount += await restorePage(store, await readArchivedRecords(archive, entry), mapId);
-    await reportProgress(0.5 + (0.5 * index) / recordEntries.length);
+  /** Null for a file that this device has, or whose attachment stays purged. */
+  function getMissingFileName({ id, mimeType, deleted }: ArchivedAttachment): string | null {
+    const restoredId = mapId(id);
+    if (storedUris.has(restoredId) || (deleted && restoredId !== id)) return null;
+    return getStoredFileName({ id: restoredId, mimeType });
   }
-  return { recordCount, fileCount };
+
+  const outputUri = `${fileStore.cacheDirectoryUri}/restore`;
+  try {
+    const { pageNames, fileNames } = await extractBackup({
+      archive: { fileStore, uri },
+      outputUri,
+      getFileName: getMissingFileName,
+      reportProgress: (fraction) => reportProgress(0.5 * fraction),
+    });
+
+    const directoryUri = await getAttachmentDirectoryUri(store, fileStore);
+    for (const name of fileNames) await fileStore.moveFile(`${outputUri}/${name}`, `${directoryUri}/${name}`);
+
+    let recordCount = 0;
+    for (const [index, name] of pageNames.entries()) {
+      const records = decodeJson(await collectBytes(fileStore.readChunks(`${outputUri}/${name}`))) as AnyRecord[];
+      recordCount += await restorePage(store, records, mapId);
+      await reportProgress(0.5 + (0.5 * index) / pageNames.length);
+    }
+    return { recordCount, fileCount: fileNames.length };
+  } finally {
+    await fileStore.removePath(outputUri);
+  }
 }

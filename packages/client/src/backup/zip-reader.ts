@@ -1,4 +1,5 @@
-import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
+import CRC32 from 'crc-32';
+import { Inflate, strFromU8 } from 'fflate';
 
 import type { FileStore } from '../attachments/index.ts';
 import { ImportError } from '../import/import-error.ts';
@@ -12,7 +13,7 @@ const END_RECORD = { signature: 0x06054b50, size: 22, maxCommentSize: 0xffff };
 const CENTRAL_HEADER = { signature: 0x02014b50, size: 46 };
 const LOCAL_HEADER_SIZE = 30;
 const MAX_DIRECTORY_BYTES = 20_000_000;
-const STORED_METHOD = 0;
+export const STORED_METHOD = 0;
 // DEFLATE expands at most about 1,000 times, so one slice yields at most 16 MB before the size is checked.
 const INFLATE_SLICE_SIZE = 16_384;
 
@@ -104,14 +105,13 @@ export async function* readZipEntry(archive: ZipArchive, entry: ZipEntry, maxSiz
   const offset = entry.headerOffset + LOCAL_HEADER_SIZE + header.getUint16(26, true) + header.getUint16(28, true);
   const storedChunks = archive.fileStore.readChunks(archive.uri, { offset, length: entry.compressedSize });
 
-  // fflate exposes its incremental CRC-32 only through this class.
-  const digest = new ZipPassThrough(entry.name);
-  digest.ondata = () => {};
+  let size = 0;
+  let checksum = 0;
   for await (const chunk of entry.isCompressed ? inflateChunks(storedChunks, entry.name) : storedChunks) {
-    digest.push(chunk);
-    if (digest.size > entry.size) throw createArchiveError(`${entry.name} inflates past its declared size`);
+    size += chunk.length;
+    if (size > entry.size) throw createArchiveError(`${entry.name} inflates past its declared size`);
+    checksum = CRC32.buf(chunk, checksum);
     yield chunk;
   }
-  digest.push(new Uint8Array(), true);
-  if (digest.size !== entry.size || digest.crc !== entry.checksum) throw createArchiveError(`${entry.name} is corrupt`);
+  if (size !== entry.size || checksum !== entry.checksum) throw createArchiveError(`${entry.name} is corrupt`);
 }

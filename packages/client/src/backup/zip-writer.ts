@@ -1,6 +1,9 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { concatBytes } from '@noble/hashes/utils.js';
+import CRC32 from 'crc-32';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { ImportError } from '../import/import-error.ts';
+import { STORED_METHOD } from './zip-reader.ts';
 
 // fflate does not write ZIP64, and would corrupt a larger archive without an error.
 const MAX_ARCHIVE_BYTES = 4_000_000_000;
@@ -24,13 +27,17 @@ export async function* generateZip(entries: AsyncIterable<ZipInput> | Iterable<Z
 
   for await (const { name, chunks } of entries) {
     // Stored, because DEFLATE is slow without a JIT compiler and most of the bytes are compressed media already.
-    const file = new ZipPassThrough(name);
+    // Not `ZipPassThrough`, whose own CRC-32 takes about twice as long.
+    const file: ZipInputFile = { filename: name, compression: STORED_METHOD, size: 0, crc: 0 };
     zip.add(file);
     for await (const chunk of chunks) {
-      file.push(chunk);
-      yield* outputChunks.splice(0);
+      file.size += chunk.length;
+      file.crc = CRC32.buf(chunk, file.crc);
+      file.ondata?.(null, chunk as Uint8Array<ArrayBuffer>, false);
+      // Joined with the headers around it, because each chunk costs a native write.
+      yield concatBytes(...outputChunks.splice(0));
     }
-    file.push(new Uint8Array(), true);
+    file.ondata?.(null, new Uint8Array(), true);
 
     if (byteCount > MAX_ARCHIVE_BYTES || ++entryCount > MAX_ENTRY_COUNT) {
       throw new ImportError(
