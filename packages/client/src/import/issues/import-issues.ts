@@ -10,8 +10,8 @@ import type { ImportedIssue } from './imported-issue.ts';
 import { undoLastImport } from './undo-import.ts';
 import { type AttachmentFields, writeImportedIssue } from './write-imported-issue.ts';
 
-// A transaction holds the database, so each is short enough for the screen's queries to run between them.
-const ISSUES_PER_TRANSACTION = 20;
+// Each commit waits for the disk, and each transaction delays the screen's queries.
+const ISSUES_PER_TRANSACTION = 50;
 
 export type ImportTarget = { projectId: string } | { newProjectName: string };
 

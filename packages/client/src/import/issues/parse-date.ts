@@ -1,11 +1,11 @@
 import { isValid } from 'date-fns/isValid';
-import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 
 export type DateOrder = 'day_first' | 'month_first';
 
 const ISO_PATTERN = /^\d{4}-?\d\d-?\d\d([T ]\d\d:\d\d(:\d\d([.,]\d+)?)?(Z|[+-]\d\d(:?\d\d)?)?)?$/;
-const TIME_PATTERN = /T?(\d{1,2}:\d\d)(:\d\d)?(?:\.\d+)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?\s*([+-]\d\d:?\d\d)?/i;
+const TIME_PATTERN =
+  /T?(\d{1,2}):(\d\d)(?::(\d\d))?(?:\.\d+)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?\s*([+-]\d\d:?\d\d)?/i;
 const NUMERIC_DATE_PATTERN = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d\d)(?!\d)/;
 const IGNORED_TEXT_PATTERN = /\(.*\)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b|\b(at|of|de)\b/gi;
 const MAX_DATE_LENGTH = 100;
@@ -36,7 +36,18 @@ function findMonthNumber(name: string): number | null {
   return null;
 }
 
-/** Returns the date as `<year> <month> <day>`, or null when its parts cannot be told apart. */
+/** A two-digit year is the one within 50 years of today. */
+function expandYear(year: string): string {
+  if (year.length > 2) return year;
+  const lastYear = new Date().getFullYear() + 49;
+  return String(lastYear - ((lastYear - Number(year)) % 100));
+}
+
+function padNumber(value: string | number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** Returns the date as `YYYY-MM-DD`, or null when its parts cannot be told apart. */
 function orderDateParts(dateText: string, dateOrder: DateOrder): string | null {
   const parts = dateText.toLowerCase().match(/[^\s,./\-年月日]+/g) ?? [];
   const [first = '', second = '', third = ''] = parts;
@@ -47,29 +58,8 @@ function orderDateParts(dateText: string, dateOrder: DateOrder): string | null {
   else if (/^\D/.test(first) || (/^\d/.test(second) && dateOrder === 'month_first')) [month, day] = [first, second];
 
   if (!/^(\d\d){1,2}$/.test(year)) return null;
-  if (/^\d/.test(month)) return `${year} ${month} ${day}`;
-  const monthNumber = findMonthNumber(month);
-  return monthNumber ? `${year} ${monthNumber} ${day}` : null;
-}
-
-function parseWrittenDate(text: string, dateOrder: DateOrder, isUtc: boolean): Date | null {
-  const [timeText = '', hoursAndMinutes = '0:00', seconds = ':00', meridiem, zoneName, offset] =
-    TIME_PATTERN.exec(text) ?? [];
-  const date = orderDateParts(text.replace(timeText, ' ').replace(IGNORED_TEXT_PATTERN, ' '), dateOrder);
-  if (date === null) return null;
-
-  const segments = [
-    { value: date, format: /^\d{4}/.test(date) ? 'yyyy M d' : 'yy M d' },
-    meridiem
-      ? { value: `${hoursAndMinutes}${seconds} ${meridiem}m`, format: 'h:mm:ss a' }
-      : { value: `${hoursAndMinutes}${seconds}`, format: 'H:mm:ss' },
-  ];
-  if (offset || zoneName || isUtc) segments.push({ value: offset?.replace(':', '') ?? '+0000', format: 'xx' });
-  return parse(
-    segments.map(({ value }) => value).join(' '),
-    segments.map(({ format }) => format).join(' '),
-    new Date(),
-  );
+  const monthNumber = /^\d/.test(month) ? month : findMonthNumber(month);
+  return monthNumber ? `${expandYear(year)}-${padNumber(monthNumber)}-${padNumber(day)}` : null;
 }
 
 function parseIsoDate(text: string, isUtc: boolean): Date | null {
@@ -77,6 +67,23 @@ function parseIsoDate(text: string, isUtc: boolean): Date | null {
   if (!match) return null;
   if (zone || !isUtc) return parseISO(text);
   return parseISO(time ? `${text}Z` : `${text}T00:00Z`);
+}
+
+/** Returns null for an hour that the 12-hour clock lacks. */
+function convertTo24Hours(hour: number, meridiem: string | undefined): number | null {
+  if (!meridiem) return hour;
+  if (hour < 1 || hour > 12) return null;
+  return (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
+}
+
+/** Rewrites the date as ISO 8601, which date-fns reads several times faster than a date with a format string. */
+function parseWrittenDate(text: string, dateOrder: DateOrder, isUtc: boolean): Date | null {
+  const [timeText = '', hours = '0', minutes = '00', seconds = '00', meridiem, zoneName, offset = ''] =
+    TIME_PATTERN.exec(text) ?? [];
+  const date = orderDateParts(text.replace(timeText, ' ').replace(IGNORED_TEXT_PATTERN, ' '), dateOrder);
+  const hour = convertTo24Hours(Number(hours), meridiem);
+  if (date === null || hour === null) return null;
+  return parseIsoDate(`${date}T${padNumber(hour)}:${minutes}:${seconds}${offset}`, isUtc || zoneName !== undefined);
 }
 
 /** Returns an ISO timestamp, or null when `text` is not a date. A date without a zone is local unless `isUtc`. */

@@ -24,9 +24,8 @@ async function removeUneditedIssues(
   const uneditedIssues = issues.filter(({ id }) => currentFingerprints[id] === issueFingerprints[id]);
 
   for (const issue of uneditedIssues) {
-    transaction.deleteRecord(
-      transaction.updateRecord(issue, { importKey: UNDONE_IMPORT_KEY_PREFIX + issue.importKey }),
-    );
+    const importKey = UNDONE_IMPORT_KEY_PREFIX + issue.importKey;
+    transaction.updateRecord(issue, { importKey, deleted: true, deletionRootId: issue.id });
   }
   return { removedCount: uneditedIssues.length, editedCount: issues.length - uneditedIssues.length };
 }
