@@ -29,6 +29,8 @@ for (const [variation, bytes] of Object.entries({
 for (const [text, expected] of [
   ['31.01.2026', new Date(2026, 0, 31)],
   ['1/31/26', new Date(2026, 0, 31)],
+  ['46053', new Date(2026, 0, 31)],
+  ['46053,75', new Date(2026, 0, 31, 18)],
   ['1/31/99 12:30 PM', new Date(1999, 0, 31, 12, 30)],
   ['2026/1/31 14:05', new Date(2026, 0, 31, 14, 5)],
   ['January 31st, 2026 at 2:05 pm', new Date(2026, 0, 31, 14, 5)],

@@ -10,6 +10,11 @@ const NUMERIC_DATE_PATTERN = /^(\d{1,2})[./-] ?(\d{1,2})[./-] ?(\d{4}|\d\d)(?!\d
 const IGNORED_TEXT_PATTERN = /\(.*\)|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*|(?<=\d)(st|nd|rd|th)\b|\b(at|of|de)\b/gi;
 const MAX_DATE_LENGTH = 100;
 
+/** A spreadsheet saves a date cell that has lost its format as the number of days since `SERIAL_EPOCH_TIME`. */
+const SERIAL_DATE_PATTERN = /^[345]\d{4}([.,]\d+)?$/;
+const SERIAL_EPOCH_TIME = Date.UTC(1899, 11, 30);
+const SECONDS_PER_DAY = 86_400;
+
 // Jira writes month names in the language of the user who exports.
 const MONTH_NAME_LOCALES = ['en', 'en-GB', 'fr', 'de', 'es', 'it', 'pt', 'nl', 'sv', 'pl', 'ru'];
 const monthNamesByLocale = new Map<string, string[]>();
@@ -69,6 +74,13 @@ function parseIsoDate(text: string, isUtc: boolean): Date | null {
   return parseISO(time ? `${text}Z` : `${text}T00:00Z`);
 }
 
+function parseSerialDate(text: string, isUtc: boolean): Date | null {
+  if (!SERIAL_DATE_PATTERN.test(text)) return null;
+  const seconds = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
+  // The number has no zone.
+  return parseIsoDate(new Date(SERIAL_EPOCH_TIME + seconds * 1000).toISOString().replace('Z', ''), isUtc);
+}
+
 /** Returns null for an hour that the 12-hour clock lacks. */
 function convertTo24Hours(hour: number, meridiem: string | undefined): number | null {
   if (!meridiem) return hour;
@@ -89,7 +101,7 @@ function parseWrittenDate(text: string, dateOrder: DateOrder, isUtc: boolean): D
 /** Returns an ISO timestamp, or null when `text` is not a date. A date without a zone is local unless `isUtc`. */
 export function parseTimestamp(text: string, dateOrder: DateOrder = 'day_first', isUtc = false): string | null {
   if (text.length > MAX_DATE_LENGTH) return null;
-  const date = parseIsoDate(text, isUtc) ?? parseWrittenDate(text, dateOrder, isUtc);
+  const date = parseIsoDate(text, isUtc) ?? parseSerialDate(text, isUtc) ?? parseWrittenDate(text, dateOrder, isUtc);
   if (date === null || !isValid(date) || date.getUTCFullYear() < 1900 || date.getUTCFullYear() > 2999) return null;
   return date.toISOString();
 }
