@@ -1,6 +1,8 @@
+import { filter } from 'rxjs';
 import sql from 'sql-template-tag';
 
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
+import { createLiveQuery } from '../store/live-query.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { getStoredFileUris } from './attachment-files.ts';
 import type { FileStore } from './file-store.ts';
@@ -33,5 +35,8 @@ export async function startAttachmentCleanup(store: RecordStore, fileStore: File
 
   // A save that the system killed leaves a file without a record. So does one in progress, so this runs only at start.
   await tryRemoveFiles('missing');
-  store.observeQuery(['attachments'], () => tryRemoveFiles('purged')).subscribe();
+  const purges$ = store.writtenDocuments$.pipe(
+    filter((documents) => documents.some(({ record }) => record.type === 'attachments' && record.purgedAt)),
+  );
+  createLiveQuery(purges$, () => tryRemoveFiles('purged')).subscribe();
 }

@@ -85,10 +85,11 @@ async function suggestBuildNumber(reader: RecordReader, { projectId, versionId }
 }
 
 async function findPreviousBuild(reader: RecordReader, projectId: string): Promise<PreviousBuild | null> {
+  // `+` drops the column's TEXT affinity, with which SQLite would not use the index on the expression `build_id`.
   const [build] = await reader.findRecords(
     'builds',
     sql`WHERE version_id IN (SELECT id FROM versions WHERE project_id = ${projectId})
-      ORDER BY id IN (SELECT build_id FROM deployments) DESC, built_at DESC, id DESC LIMIT 1`,
+      ORDER BY EXISTS (SELECT 1 FROM deployments WHERE build_id = +builds.id) DESC, built_at DESC, id DESC LIMIT 1`,
   );
   if (!build) return null;
 

@@ -12,6 +12,7 @@ import { getDeliverables } from '../deliverables/deliverable-queries.ts';
 import { getSettings } from '../settings/settings-queries.ts';
 import type { RecordReader } from '../store/record-reader.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { INDEXED_VERSIONS } from '../versions/version-queries.ts';
 import { getEnvironments } from './environment-queries.ts';
 
 const OBSERVED_TYPES = ['deployments', 'builds', 'versions', 'deliverables', 'environments', 'settings'] as const;
@@ -30,11 +31,12 @@ export interface DeploymentSummary extends DeployedBuild {
 
 /** Newest first. */
 async function findDeployedBuilds(reader: RecordReader, condition: Sql): Promise<DeployedBuild[]> {
+  // `+` drops the column's TEXT affinity, with which SQLite would not use the index on the expression `build_id`.
   const rows = await reader.executeSql<Omit<DeployedBuild, 'deliverableIds'> & { deliverableIds: string }>(sql`
     SELECT deployments.id, build_id AS buildId, environment_id AS environmentId, deployed_at AS deployedAt, note,
       number AS buildNumber, built_at AS builtAt, version_id AS versionId, label AS versionLabel,
       deliverable_ids AS deliverableIds
-    FROM deployments CROSS JOIN builds ON builds.id = build_id CROSS JOIN versions ON versions.id = version_id
+    FROM ${INDEXED_VERSIONS} CROSS JOIN builds ON version_id = versions.id CROSS JOIN deployments ON build_id = +builds.id
     WHERE ${condition} ORDER BY deployed_at DESC, deployments.created_at DESC, deployments.id DESC`);
   return rows.map((row) => ({ ...row, deliverableIds: JSON.parse(row.deliverableIds) }));
 }
@@ -79,7 +81,10 @@ export function observeDeploymentHistory(
   limit: number,
 ): Observable<DeploymentHistoryEntry[]> {
   return store.observeQuery(OBSERVED_TYPES, async () => {
-    const deployments = await findDeployedBuilds(store, sql`environment_id = ${environmentId}`);
+    const deployments = await findDeployedBuilds(
+      store,
+      sql`project_id = ${projectId} AND environment_id = ${environmentId}`,
+    );
     const page = await addDeliverableNames(store, projectId, deployments.slice(0, limit));
     return page.map((entry, index) => ({ ...entry, isRollback: isRollback(entry, deployments.slice(index + 1)) }));
   });

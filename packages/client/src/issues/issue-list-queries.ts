@@ -7,6 +7,7 @@ import { buildRankExpression } from '../search/rank-expression.ts';
 import { buildSearchCondition } from '../search/search-entries.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { buildIndexedView } from '../store/record-views.ts';
 import { buildLabelCondition } from './label-queries.ts';
 
 /** An absent property does not filter. */
@@ -29,6 +30,9 @@ export interface IssueListItem extends Pick<
   kindName: string | null;
 }
 
+const ISSUES_BY_PRIORITY = buildIndexedView('issues', 'issues_by_priority');
+
+// Equals the first column of the index `issues_by_priority`.
 const PRIORITY_RANK = buildRankExpression('priority', PRIORITIES);
 
 const ORDER_BY_SORT = {
@@ -71,9 +75,11 @@ export function observeIssueList(
   const searchedNumber = parseIssueNumber(filter.searchText ?? '');
   const sortOrder = raw(ORDER_BY_SORT[sort]);
   const orderBy = searchedNumber === null ? sortOrder : sql`number = ${searchedNumber} DESC, ${sortOrder}`;
+  const hasNarrowerIndex = filter.projectId || filter.versionId;
+  const source = sort === 'priority' && !hasNarrowerIndex ? ISSUES_BY_PRIORITY : sql`issues`;
   // The inner query selects the page from an index, so that JSON is read for the page's rows only.
   const query = sql`
-    WITH page AS (SELECT row_id FROM issues WHERE ${buildFilterCondition(filter)} ORDER BY ${orderBy} LIMIT ${limit})
+    WITH page AS (SELECT row_id FROM ${source} WHERE ${buildFilterCondition(filter)} ORDER BY ${orderBy} LIMIT ${limit})
     SELECT id, project_id AS projectId, number, title, kind_id AS kindId, priority, stage,
       (SELECT name FROM projects WHERE id = issues.project_id) AS projectName,
       (SELECT name FROM issue_kinds WHERE id = issues.kind_id) AS kindName

@@ -1,11 +1,11 @@
 import { removeDuplicateLabels } from '@tracker/domain';
 import type { Observable } from 'rxjs';
-import sql, { empty, raw, type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 import { buildCaseInsensitivePattern } from '../search/glob-patterns.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
-import { getFieldExpression } from '../store/database-schema.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { getFieldExpression } from '../store/record-views.ts';
 
 const LABELS = raw(getFieldExpression('labels'));
 
@@ -21,12 +21,12 @@ export function buildLabelCondition(label: string): Sql {
 
 /** The labels of `issueIds`, or of all issues when that is null. Most used first. */
 export function observeLabels(store: RecordStore, issueIds: string[] | null): Observable<string[]> {
-  const idCondition = issueIds ? sql`AND id IN ${createSqlList(issueIds)}` : empty;
+  const source = issueIds ? sql`${createSqlList(issueIds)} CROSS JOIN issues ON id = value` : LABELED_ISSUES;
   return store.observeQuery(['issues'], async () => {
     // Grouped by the whole array first, so that each distinct array is parsed once.
     const rows = await store.executeSql<{ label: string }>(sql`
       WITH label_arrays AS (
-        SELECT ${LABELS} AS labels, count(*) AS issue_count FROM ${LABELED_ISSUES} ${idCondition} GROUP BY labels
+        SELECT ${LABELS} AS labels, count(*) AS issue_count FROM ${source} GROUP BY labels
       )
       SELECT value AS label FROM label_arrays, json_each(labels)
       GROUP BY value COLLATE NOCASE ORDER BY sum(issue_count) DESC, value COLLATE NOCASE`);

@@ -5,8 +5,11 @@ import sql, { join, type Sql } from 'sql-template-tag';
 import { buildSearchCondition } from '../search/search-entries.ts';
 import type { RecordReader } from '../store/record-reader.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { buildIndexedView } from '../store/record-views.ts';
 
 const EXCERPT_LENGTH = 200;
+
+const ENTRIES_BY_TIME = buildIndexedView('journal_entries', 'journal_entries_by_time');
 
 export type JournalLinks = Partial<Pick<JournalEntry, 'projectId' | 'versionId' | 'issueId'>>;
 
@@ -54,9 +57,10 @@ export function observeJournalList(
   filter: JournalFilter,
   limit: number,
 ): Observable<JournalListItem[]> {
+  const source = filter.versionId || filter.issueId ? sql`journal_entries` : ENTRIES_BY_TIME;
   const query = sql`
     WITH page AS (
-      SELECT row_id, coalesce(written_on, date(written_at, 'localtime')) AS writtenOn FROM journal_entries
+      SELECT row_id, coalesce(written_on, date(written_at, 'localtime')) AS writtenOn FROM ${source}
       WHERE ${buildFilterCondition(filter)} ORDER BY writtenOn DESC, written_at DESC, id DESC LIMIT ${limit}
     )
     SELECT id, title, category, writtenOn, substr(ltrim(body, char(9, 10, 13, 32)), 1, ${EXCERPT_LENGTH}) AS excerpt,
@@ -72,9 +76,8 @@ export function observeJournalList(
 /** A project's entries of the category `lesson`, with their whole text. Newest first. */
 export function observeLessons(store: RecordStore, projectId: string, limit: number): Observable<JournalEntry[]> {
   return store.observeQuery(['journal_entries'], () =>
-    store.findRecords(
-      'journal_entries',
-      sql`WHERE project_id = ${projectId} AND category = 'lesson' ORDER BY written_at DESC, id DESC LIMIT ${limit}`,
-    ),
+    store.selectRecords<JournalEntry>(sql`
+      SELECT document FROM ${ENTRIES_BY_TIME}
+      WHERE project_id = ${projectId} AND category = 'lesson' ORDER BY written_at DESC, id DESC LIMIT ${limit}`),
   );
 }

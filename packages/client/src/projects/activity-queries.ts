@@ -8,6 +8,7 @@ import { getSettings } from '../settings/settings-queries.ts';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
 import type { RecordReader } from '../store/record-reader.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { INDEXED_VERSIONS } from '../versions/version-queries.ts';
 
 const RECENT_ISSUE_COUNT = 3;
 
@@ -28,7 +29,7 @@ function findDatedIssues(reader: RecordReader, limit: number): Promise<Prioritiz
   // `dated` comes from an index, so only the rows of the dates that reach the page are read.
   return reader.executeSql(sql`
     WITH targets AS MATERIALIZED (
-      SELECT id AS version_id, target_date AS targetDate FROM versions
+      SELECT id AS version_id, target_date AS targetDate FROM ${INDEXED_VERSIONS}
       WHERE target_date IS NOT NULL AND status <> 'abandoned' AND ${IS_PROJECT_UNARCHIVED}
     ), dated AS MATERIALIZED (
       SELECT row_id, targetDate FROM targets CROSS JOIN issues USING (version_id) WHERE stage <> 'closed'

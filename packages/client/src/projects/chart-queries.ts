@@ -54,6 +54,11 @@ export interface StageDuration {
   medianMs: number;
 }
 
+function getMedian(sortedValues: number[]): number {
+  const middleIndex = (sortedValues.length - 1) / 2;
+  return ((sortedValues[Math.floor(middleIndex)] ?? 0) + (sortedValues[Math.ceil(middleIndex)] ?? 0)) / 2;
+}
+
 /**
  * The median elapsed time from entering an open stage to leaving it, over the project's `issueLimit` last updated
  * issues. A stage that none of them has left is absent.
@@ -63,27 +68,26 @@ export function observeStageDurations(
   projectId: string,
   issueLimit: number,
 ): Observable<StageDuration[]> {
-  // `moves` omits renumberings. `durations` omits an imported move, whose `from` is null, and the second of two moves
+  // `moves` omits renumberings. The last SELECT omits an imported move, whose `from` is null, and the second of two moves
   // that devices made concurrently from one stage.
   const query = sql`
     WITH sampled_issues AS MATERIALIZED (
       SELECT id, created_at FROM issues WHERE project_id = ${projectId} ORDER BY updated_at DESC LIMIT ${issueLimit}
     ), moves AS (
       SELECT "from", lag("to", 1, 'reported') OVER history AS previous_stage,
-        unixepoch(at, 'subsec') - unixepoch(lag(at, 1, sampled_issues.created_at) OVER history, 'subsec') AS seconds
+        CAST(round(1000 * (unixepoch(at, 'subsec') - unixepoch(lag(at, 1, sampled_issues.created_at) OVER history, 'subsec')))
+          AS INTEGER) AS duration_ms
       FROM sampled_issues CROSS JOIN stage_changes ON issue_id = sampled_issues.id
       WHERE "from" IS NOT "to" WINDOW history AS (PARTITION BY issue_id ORDER BY at, row_id)
-    ), durations AS (
-      SELECT "from" AS stage, max(seconds, 0) AS seconds, row_number() OVER ranking AS rank, count(*) OVER ranking AS total
-      FROM moves WHERE "from" = previous_stage AND "from" <> 'closed'
-      WINDOW ranking AS (PARTITION BY "from" ORDER BY seconds ROWS BETWEEN UNBOUNDED PRECEDING AND UNBOUNDED FOLLOWING)
     )
-    SELECT stage, round(avg(seconds) * 1000) AS medianMs FROM durations
-    WHERE rank IN ((total + 1) / 2, (total + 2) / 2) GROUP BY stage`;
+    SELECT "from" AS stage, json_group_array(max(duration_ms, 0) ORDER BY duration_ms) AS durationsJson
+    FROM moves WHERE "from" = previous_stage AND "from" <> 'closed' GROUP BY "from"`;
 
   return store.observeQuery(['issues', 'stage_changes'], async () => {
-    const durations = await store.executeSql<StageDuration>(query);
-    return durations.sort((left, right) => STAGES.indexOf(left.stage) - STAGES.indexOf(right.stage));
+    const rows = await store.executeSql<{ stage: Stage; durationsJson: string }>(query);
+    return rows
+      .map(({ stage, durationsJson }) => ({ stage, medianMs: Math.round(getMedian(JSON.parse(durationsJson))) }))
+      .sort((left, right) => STAGES.indexOf(left.stage) - STAGES.indexOf(right.stage));
   });
 }
 

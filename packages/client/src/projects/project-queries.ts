@@ -3,7 +3,7 @@ import type { Observable } from 'rxjs';
 import sql from 'sql-template-tag';
 
 import type { RecordStore } from '../store/record-store.ts';
-import { countIssuesByStage } from '../versions/version-queries.ts';
+import { countIssuesByStage, INDEXED_VERSIONS } from '../versions/version-queries.ts';
 
 export type ProjectSort = 'name' | 'updated';
 
@@ -18,8 +18,8 @@ export interface ProjectSummary {
   upcomingVersion: { label: string; stageCounts: StageCounts } | null;
 }
 
-type ProjectRow = Omit<ProjectSummary, 'currentVersionLabel' | 'upcomingVersion'>;
-type VersionRow = Pick<Version, 'id' | 'projectId' | 'label' | 'status'>;
+type ProjectRow = Omit<ProjectSummary, 'currentVersionLabel' | 'upcomingVersion'> & { versionsJson: string };
+type VersionRow = Pick<Version, 'id' | 'label' | 'status'>;
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
@@ -44,14 +44,15 @@ async function getProjectSummaries(store: RecordStore, archived: boolean): Promi
         updated_at,
         (SELECT coalesce(max(updated_at), '') FROM issues WHERE project_id = projects.id),
         (SELECT coalesce(max(updated_at), '') FROM versions WHERE project_id = projects.id)
-      ) AS lastUpdatedAt
+      ) AS lastUpdatedAt,
+      (
+        SELECT json_group_array(json_object('id', id, 'label', label, 'status', status))
+        FROM ${INDEXED_VERSIONS} WHERE project_id = projects.id
+      ) AS versionsJson
     FROM projects WHERE archived = ${Number(archived)} ORDER BY lastUpdatedAt DESC`);
-  const versionRows = await store.executeSql<VersionRow>(
-    sql`SELECT id, project_id AS projectId, label, status FROM versions`,
-  );
 
-  const projects = projectRows.map((row) => {
-    const versions = versionRows.filter((version) => version.projectId === row.id);
+  const projects = projectRows.map(({ versionsJson, ...row }) => {
+    const versions: VersionRow[] = JSON.parse(versionsJson);
     return { row, current: findCurrentVersion(versions), upcoming: findUpcomingVersion(versions) };
   });
   const upcomingIds = projects.flatMap(({ upcoming }) => upcoming?.id ?? []);

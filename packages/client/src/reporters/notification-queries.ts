@@ -20,19 +20,16 @@ export interface ReporterNotification {
 }
 
 function findUnnotifiedIssues(reader: RecordReader, version: Version): Promise<ReportedIssue[]> {
-  // Recursive, because the original of a duplicate can later be closed as a duplicate itself. The condition on
-  // `+row_id` intersects two indexes, so that only the project's closed issues with a reporter are read.
+  // Recursive, because the original of a duplicate can later be closed as a duplicate itself. `+` drops the column's TEXT
+  // affinity, with which SQLite would not use the index on the expression `duplicate_of_issue_id`.
   return reader.executeSql(sql`
-    WITH RECURSIVE links (reported_id, original_id) AS (
-      SELECT id, iif(resolution = 'duplicate', duplicate_of_issue_id, id) FROM issues
-      WHERE project_id = ${version.projectId} AND stage = 'closed'
-        AND +row_id IN (SELECT row_id FROM issues WHERE reporter_id IN (SELECT id FROM reporters))
+    WITH RECURSIVE fixes (fixed_id) AS (
+      SELECT id FROM issues WHERE version_id = ${version.id} AND stage = 'closed' AND resolution = 'fixed'
       UNION
-      SELECT reported_id, duplicate_of_issue_id FROM links CROSS JOIN issues ON id = original_id
-      WHERE reported_id <> original_id AND resolution = 'duplicate'
+      SELECT id FROM fixes CROSS JOIN issues ON duplicate_of_issue_id = +fixed_id WHERE resolution = 'duplicate'
     )
-    SELECT id, number, title, reporter_id AS reporterId FROM links CROSS JOIN issues ON id = reported_id
-    WHERE original_id IN (SELECT id FROM issues WHERE version_id = ${version.id} AND resolution = 'fixed')
+    SELECT id, number, title, reporter_id AS reporterId FROM fixes CROSS JOIN issues ON id = fixed_id
+    WHERE project_id = ${version.projectId} AND EXISTS (SELECT 1 FROM reporters WHERE id = issues.reporter_id)
       AND NOT EXISTS (
         SELECT 1 FROM email_logs
         WHERE issue_id = issues.id AND reporter_id = issues.reporter_id AND sent_at >= ${getReleaseTimestamp(version)}

@@ -24,15 +24,15 @@ export interface SearchableRecord extends SearchableText {
 
 /** Pairs each record of a searchable type with its text, which for an issue includes every note in its history. */
 export async function loadSearchableTexts(executor: SqlExecutor, records: AnyRecord[]): Promise<SearchableRecord[]> {
-  const issues = records.filter((record) => record.type === 'issues');
+  const issues = records.filter((record) => record.type === 'issues' && !record.deleted);
   const noteBodiesByIssueId = new Map(issues.map(({ id }): [string, string[]] => [id, []]));
   if (issues.length > 0) {
     const idList = createSqlList(issues.map(({ id }) => id));
     const notes = await executor.executeSql<{ issueId: string; body: string }>(sql`
       SELECT issue_id AS issueId, body FROM ${idList} AS issue CROSS JOIN issue_notes ON issue_id = issue.value
       UNION ALL
-      SELECT issue_id, note FROM ${idList} AS issue CROSS JOIN stage_changes ON issue_id = issue.value
-      WHERE note IS NOT NULL`);
+      SELECT issue_id, document ->> '$.record.note' FROM records INDEXED BY stage_changes_with_notes
+      WHERE type = 'stage_changes' AND deleted = 0 AND document ->> '$.record.note' IS NOT NULL AND issue_id IN ${idList}`);
     for (const { issueId, body } of notes) noteBodiesByIssueId.get(issueId)?.push(body);
   }
   return records.flatMap((record) => {

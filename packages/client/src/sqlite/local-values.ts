@@ -1,4 +1,4 @@
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqlExecutor } from './sqlite-connection.ts';
 
@@ -10,8 +10,12 @@ export async function getLocalValue<Value>(executor: SqlExecutor, key: string): 
   return row ? (JSON.parse(row.value) as Value) : null;
 }
 
+export function buildLocalValueWrite(key: string, value: unknown): Sql {
+  return sql`REPLACE INTO local_values (key, value) VALUES (${key}, ${JSON.stringify(value)})`;
+}
+
 export async function setLocalValue(executor: SqlExecutor, key: string, value: unknown): Promise<void> {
-  await executor.executeSql(sql`REPLACE INTO local_values (key, value) VALUES (${key}, ${JSON.stringify(value)})`);
+  await executor.executeSql(buildLocalValueWrite(key, value));
 }
 
 export async function removeLocalValue(executor: SqlExecutor, key: string): Promise<void> {

@@ -4,6 +4,10 @@ import sql, { type Sql } from 'sql-template-tag';
 
 import type { SqliteDatabase, SqliteDriver, SqlValue } from './sqlite-driver.ts';
 
+const MIN_CACHE_SIZE_KIB = 32_000;
+const MAX_CACHE_SIZE_KIB = 128_000;
+const MAX_DEFERRED_WRITE_COUNT = 10;
+
 export interface SqlExecutor {
   executeSql<Row>(query: Sql): Promise<Row[]>;
 }
@@ -26,6 +30,7 @@ export class SqliteConnection implements SqlExecutor {
 
   private readonly database: SqliteDatabase;
   private readonly mutex = new Mutex();
+  private readonly deferredWrites: Sql[] = [];
 
   constructor(database: SqliteDatabase) {
     this.database = database;
@@ -33,6 +38,15 @@ export class SqliteConnection implements SqlExecutor {
 
   executeSql<Row>(query: Sql): Promise<Row[]> {
     return this.mutex.runExclusive(() => this.executeUnlocked<Row>(query));
+  }
+
+  /**
+   * Commits `query` with the next transaction, ahead of its statements, which saves an fsync. Until then `executeSql`
+   * does not see the write and a kill or `close` loses it, so it suits only progress markers.
+   */
+  async deferWrite(query: Sql): Promise<void> {
+    this.deferredWrites.push(query);
+    if (this.deferredWrites.length >= MAX_DEFERRED_WRITE_COUNT) await this.runTransaction(async () => {});
   }
 
   /** `runStatements` must use `transaction`. Awaiting this connection inside it would deadlock. */
@@ -48,8 +62,11 @@ export class SqliteConnection implements SqlExecutor {
       let result: Result;
       try {
         await transaction.executeScript('BEGIN IMMEDIATE');
+        const deferredWrites = [...this.deferredWrites];
+        for (const query of deferredWrites) await transaction.executeSql(query);
         result = await runStatements(transaction);
         await transaction.executeScript('COMMIT');
+        this.deferredWrites.splice(0, deferredWrites.length);
       } catch (error) {
         // After some errors, such as a full disk, SQLite has rolled back already and refuses a second ROLLBACK.
         await this.database.executeScript('ROLLBACK').catch(() => {});
@@ -88,6 +105,17 @@ async function applyMigrations(transaction: SqlTransaction, migrations: readonly
   await transaction.executeScript(`PRAGMA user_version = ${migrations.length}`);
 }
 
+/**
+ * A search scans all search text, which is about a twelfth of the file. With a smaller cache each keystroke would read
+ * it again, and evict the pages of every other query.
+ */
+async function computeCacheSizeKib(executor: SqlExecutor): Promise<number> {
+  const [row] = await executor.executeSql<{ fileSizeKib: number }>(
+    sql`SELECT page_count * page_size / 1024 AS fileSizeKib FROM pragma_page_count, pragma_page_size`,
+  );
+  return Math.min(Math.max(Math.ceil((row?.fileSizeKib ?? 0) / 8), MIN_CACHE_SIZE_KIB), MAX_CACHE_SIZE_KIB);
+}
+
 /** Opens the database and runs the `migrations` that it has not had. `user_version` holds their count. */
 export async function openSqliteConnection(
   driver: SqliteDriver,
@@ -99,10 +127,11 @@ export async function openSqliteConnection(
   try {
     // FULL makes each commit durable across a power loss. WAL's usual NORMAL does not.
     await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
+    // In pages. Most commits rewrite the same index pages, which a checkpoint copies to the database only once.
+    await database.executeScript('PRAGMA wal_autocheckpoint = 4000');
     // Overwrites freed space, where every earlier version of a purged text would otherwise remain.
     await database.executeScript('PRAGMA secure_delete = ON');
-    // In KiB. It holds the search text of 10,000 issues, which the default of 2 MB would read again for each keystroke.
-    await database.executeScript('PRAGMA cache_size = -32000');
+    await database.executeScript(`PRAGMA cache_size = -${await computeCacheSizeKib(connection)}`);
     await connection.runTransaction((transaction) => applyMigrations(transaction, migrations));
   } catch (error) {
     await connection.close();

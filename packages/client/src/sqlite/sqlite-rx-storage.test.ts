@@ -8,7 +8,7 @@ import { getRxStorageMemory } from 'rxdb/plugins/storage-memory';
 
 import { createMemorySqliteDriver } from '../../test/index.ts';
 import { openSqliteConnection } from './sqlite-connection.ts';
-import { createSqliteRxStorage } from './sqlite-rx-storage.ts';
+import { createSqliteRxStorage, SqliteStorageInstance } from './sqlite-rx-storage.ts';
 
 const SCHEMA = fillWithDefaultSettings({
   version: 0,
@@ -31,7 +31,8 @@ function createInstance(storage) {
 }
 
 async function createSqliteInstance() {
-  return createInstance(createSqliteRxStorage(await openSqliteConnection(createMemorySqliteDriver(), 'test.db', [])));
+  const connection = await openSqliteConnection(createMemorySqliteDriver(), 'test.db', []);
+  return createInstance(createSqliteRxStorage((parameters) => new SqliteStorageInstance(connection, parameters)));
 }
 
 /** Returns the status of each write error. A stale write omits the previous revision. */

@@ -53,11 +53,10 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   readonly options: SqliteStorageOptions<Document>;
   readonly internals = {};
 
-  private readonly connection: SqliteConnection;
-  private readonly table: Sql;
+  protected readonly connection: SqliteConnection;
+  protected readonly table: Sql;
   private readonly primaryPath: StringKeys<Document>;
   private readonly changes$ = new Subject<ChangeEventBulk<Document>>();
-  private lastWriteFailure: { error: unknown } | null = null;
 
   constructor(
     connection: SqliteConnection,
@@ -77,22 +76,11 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
       CREATE TABLE IF NOT EXISTS ${this.table} (id TEXT NOT NULL UNIQUE, sequence INTEGER NOT NULL UNIQUE, document TEXT NOT NULL)`);
   }
 
-  /**
-   * Fails when a write that was queued earlier fails. RxDB queues its push checkpoint behind the metadata of pulled
-   * records; if only the checkpoint were stored, those records would never update again.
-   */
-  async bulkWrite(rows: BulkWriteRow<Document>[], context: string): Promise<RxStorageBulkWriteResponse<Document>> {
-    const knownFailure = this.lastWriteFailure;
-    try {
-      return await this.connection.runTransaction(async (transaction) => {
-        if (this.lastWriteFailure !== knownFailure) throw this.lastWriteFailure?.error;
-        const ids = rows.map((row) => row.document[this.primaryPath] as string);
-        return this.writeRows(transaction, rows, context, await this.readDocumentsById(transaction, ids));
-      });
-    } catch (error) {
-      this.lastWriteFailure = { error };
-      throw error;
-    }
+  bulkWrite(rows: BulkWriteRow<Document>[], context: string): Promise<RxStorageBulkWriteResponse<Document>> {
+    return this.connection.runTransaction(async (transaction) => {
+      const ids = rows.map((row) => row.document[this.primaryPath] as string);
+      return this.writeRows(transaction, rows, context, await this.readDocumentsById(transaction, ids));
+    });
   }
 
   /**
@@ -132,7 +120,10 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
     return { error: errors };
   }
 
-  async readDocumentsById(executor: SqlExecutor, ids: string[]): Promise<Map<string, RxDocumentData<Document>>> {
+  protected async readDocumentsById(
+    executor: SqlExecutor,
+    ids: string[],
+  ): Promise<Map<string, RxDocumentData<Document>>> {
     const rows = await executor.executeSql<{ id: string; document: string }>(
       sql`SELECT id, document FROM ${this.table} WHERE id IN ${createSqlList(ids)}`,
     );
@@ -196,19 +187,24 @@ export class SqliteStorageInstance<Document> implements RxStorageInstance<
   }
 
   async remove(): Promise<void> {
-    await this.connection.executeSql(sql`DELETE FROM ${this.table}`);
+    // A transaction, so that no deferred write follows the removal.
+    await this.connection.runTransaction((transaction) => transaction.executeSql(sql`DELETE FROM ${this.table}`));
     await this.close();
   }
 }
 
-/** The caller owns `connection` and closes it after the RxDatabase. */
-export function createSqliteRxStorage(connection: SqliteConnection): RxStorage<object, object> {
+type InstanceFactory = <Document>(
+  parameters: RxStorageInstanceCreationParams<Document, SqliteStorageOptions<Document>>,
+) => SqliteStorageInstance<Document>;
+
+/** The caller owns the instances' connection, and closes it after the RxDatabase. */
+export function createSqliteRxStorage(createInstance: InstanceFactory): RxStorage<object, object> {
   return {
     name: 'tracker-sqlite',
     rxdbVersion: RXDB_VERSION,
     async createStorageInstance(parameters) {
       ensureRxStorageInstanceParamsAreCorrect(parameters);
-      const instance = new SqliteStorageInstance(connection, parameters);
+      const instance = createInstance(parameters);
       await instance.createTable();
       return instance;
     },

@@ -1,6 +1,3 @@
-import { RECORD_SCHEMAS, RECORD_TYPES } from '@tracker/domain';
-import { snakeCase } from 'change-case';
-
 import { LOCAL_VALUES_TABLE } from '../sqlite/local-values.ts';
 
 // `records` is the table of the RxDB collection. The generated columns precede `document`, so that reading them
@@ -49,40 +46,40 @@ const INITIAL_SCHEMA = `
     WITHOUT ROWID;
   ${LOCAL_VALUES_TABLE}`;
 
+// RxDB's name for the metadata table of the replication `server` on the collection `records`.
+const METADATA_TABLE = '"rx-replication-meta-94ef49679de8a91d376b0e317d1aad00603422f32a7fbdf7458e955495e87d45"';
+
+// Format 1 held a second copy of each record. A synced record beyond the push checkpoint may have lost its copy to a
+// kill and missed a pull for it, so it is pushed once more.
+const REMOVE_RECORD_METADATA = `
+  CREATE TABLE IF NOT EXISTS ${METADATA_TABLE} (id TEXT NOT NULL UNIQUE, sequence INTEGER NOT NULL UNIQUE, document TEXT NOT NULL);
+  UPDATE records SET document = json_set(document, '$.syncState', 'pending')
+  WHERE sync_state = 'synced' AND sequence > coalesce(
+    (SELECT document ->> '$.checkpointData.sequence' FROM ${METADATA_TABLE} WHERE id = 'up|1'), 0);
+  DELETE FROM ${METADATA_TABLE} WHERE id GLOB '*|0';`;
+
+// `records_by_issue` gains what the charts read of a stage change. Each new index holds one type, so a write of another
+// type pays only a comparison.
+const ADD_LIST_INDEXES = `
+  DROP INDEX records_by_issue;
+  CREATE INDEX records_by_issue ON records (
+    issue_id, type, deleted, document ->> '$.record.at', document ->> '$.record.from', document ->> '$.record.to'
+  ) WHERE issue_id IS NOT NULL;
+  CREATE INDEX versions_by_project ON records (
+    project_id, id, document ->> '$.record.label', document ->> '$.record.status', document ->> '$.record.targetDate'
+  ) WHERE type = 'versions' AND deleted = 0;
+  CREATE INDEX journal_entries_by_time ON records (
+    document ->> '$.record.writtenAt' DESC, id DESC, document ->> '$.record.writtenOn', document ->> '$.record.category',
+    project_id
+  ) WHERE type = 'journal_entries' AND deleted = 0;
+  CREATE INDEX deployments_by_build ON records (document ->> '$.record.buildId', type, deleted)
+    WHERE type = 'deployments';
+  CREATE INDEX issues_by_priority ON records (
+    CASE priority WHEN 'low' THEN 0 WHEN 'normal' THEN 1 WHEN 'high' THEN 2 WHEN 'critical' THEN 3 END,
+    updated_at, stage, kind_id, project_id
+  ) WHERE type = 'issues' AND deleted = 0;
+  CREATE INDEX stage_changes_with_notes ON records (issue_id)
+    WHERE type = 'stage_changes' AND deleted = 0 AND document ->> '$.record.note' IS NOT NULL;`;
+
 /** Append only: a migration that has been released never changes. The count is the database format version. */
-export const MIGRATIONS = [INITIAL_SCHEMA];
-
-const COLUMN_FIELDS = [
-  'id',
-  'deleted',
-  'updatedAt',
-  'projectId',
-  'versionId',
-  'issueId',
-  'reporterId',
-  'kindId',
-  'stage',
-  'priority',
-  'number',
-  'type',
-];
-
-/** Returns the SQL expression for a record field in the `records` table. */
-export function getFieldExpression(field: string): string {
-  return COLUMN_FIELDS.includes(field) ? snakeCase(field) : `document ->> '$.record.${field}'`;
-}
-
-/**
- * Queries read one view per record type, which holds the non-deleted records and has each field as a snake_case
- * column. The views are temporary, so that a new field needs no migration.
- */
-export function buildViewsScript(): string {
-  return RECORD_TYPES.map((type) => {
-    const columns = Object.keys(RECORD_SCHEMAS[type].shape).map(
-      (field) => `${getFieldExpression(field)} AS "${snakeCase(field)}"`,
-    );
-    return `
-      CREATE TEMP VIEW ${type} AS
-      SELECT row_id, document, ${columns.join(', ')} FROM records WHERE type = '${type}' AND deleted = 0;`;
-  }).join('');
-}
+export const MIGRATIONS = [INITIAL_SCHEMA, REMOVE_RECORD_METADATA + ADD_LIST_INDEXES];

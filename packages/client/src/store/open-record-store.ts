@@ -1,16 +1,28 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { createSeedRecords, SETTINGS_ID } from '@tracker/domain';
-import { createRxDatabase, defaultConflictHandler, randomToken, type RxCollection } from 'rxdb/plugins/core';
+import {
+  createRxDatabase,
+  defaultConflictHandler,
+  META_INSTANCE_SCHEMA_TITLE,
+  randomToken,
+  type RxCollection,
+} from 'rxdb/plugins/core';
 
 import type { ClientServices } from '../client-services.ts';
 import { writeSearchEntries } from '../search/search-entries.ts';
 import { openSqliteConnection, type SqliteConnection } from '../sqlite/sqlite-connection.ts';
-import { createSqliteRxStorage, type SqliteStorageOptions } from '../sqlite/sqlite-rx-storage.ts';
-import { buildViewsScript, MIGRATIONS } from './database-schema.ts';
+import {
+  createSqliteRxStorage,
+  SqliteStorageInstance,
+  type SqliteStorageOptions,
+} from '../sqlite/sqlite-rx-storage.ts';
+import { MIGRATIONS } from './database-schema.ts';
 import { erasePurgedText } from './purged-text.ts';
 import { isSameSyncedDocument, RECORD_DOCUMENT_SCHEMA, type RecordDocument } from './record-document.ts';
 import { RecordStore } from './record-store.ts';
+import { buildViewsScript } from './record-views.ts';
+import { ReplicationMetadataStorage } from './replication-metadata.ts';
 import { loadServerClock } from './server-clock.ts';
 
 export function computeSha256(text: string): string {
@@ -37,7 +49,11 @@ async function openRecordCollection(connection: SqliteConnection): Promise<RxCol
   const database = await createRxDatabase({
     // RxDB refuses two open databases of one name. The storage ignores the name, since `connection` selects the file.
     name: `tracker-${randomToken()}`,
-    storage: createSqliteRxStorage(connection),
+    storage: createSqliteRxStorage((parameters) =>
+      parameters.schema.title === META_INSTANCE_SCHEMA_TITLE
+        ? new ReplicationMetadataStorage(connection, parameters)
+        : new SqliteStorageInstance(connection, parameters),
+    ),
     multiInstance: false,
     // RxDB's default needs `crypto.subtle`, which Hermes lacks. Without attachments the input is always a string.
     hashFunction: async (input) => computeSha256(input as string),

@@ -9,8 +9,8 @@ import {
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 
 import { createSqlList, type SqlExecutor } from '../sqlite/sqlite-connection.ts';
-import { getFieldExpression } from './database-schema.ts';
 import type { RecordDocument } from './record-document.ts';
+import { getFieldExpression } from './record-views.ts';
 
 /** The reads that a store and a transaction share. `clause` is the SQL that follows `FROM <type>`. */
 export class RecordReader implements SqlExecutor, RecordSource {
@@ -81,10 +81,12 @@ export class RecordReader implements SqlExecutor, RecordSource {
     const fieldCondition = isArray
       ? buildArrayCondition(`$.record.${field}`)
       : sql`${raw(getFieldExpression(field))} IN ${idList}`;
-    const currentRowIds = sql`SELECT row_id FROM records WHERE type = ${type} AND ${fieldCondition}`;
+    // A literal, because SQLite compiles a statement twice when a parameter decides whether a partial index applies.
+    const typeCondition = raw(`type = '${type}'`);
+    const currentRowIds = sql`SELECT row_id FROM records WHERE ${typeCondition} AND ${fieldCondition}`;
     const clearedRowIds = sql`
       SELECT row_id FROM records INDEXED BY records_with_cleared_references
-      WHERE document -> '$.record.clearedReferences' <> '{}' AND type = ${type}
+      WHERE document -> '$.record.clearedReferences' <> '{}' AND ${typeCondition}
         AND ${buildArrayCondition(`$.record.clearedReferences.${field}`)}`;
     // A union, because SQLite uses no index for the two conditions joined by OR.
     const rowIds = onDelete === 'clear' ? sql`${currentRowIds} UNION ALL ${clearedRowIds}` : currentRowIds;

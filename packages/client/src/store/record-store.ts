@@ -1,6 +1,7 @@
 import type { AnyRecord, RecordOf, RecordType } from '@tracker/domain';
 import type { RxCollection } from 'rxdb/plugins/core';
 import { filter, map, type Observable, ReplaySubject, takeUntil } from 'rxjs';
+import type { Sql } from 'sql-template-tag';
 import { v7 as createUuidV7 } from 'uuid';
 
 import type { SqliteConnection } from '../sqlite/sqlite-connection.ts';
@@ -67,6 +68,11 @@ export class RecordStore extends RecordReader {
       await transaction.flushWrites();
       return result;
     });
+  }
+
+  /** See `SqliteConnection.deferWrite`. */
+  deferWrite(query: Sql): Promise<void> {
+    return this.options.connection.deferWrite(query);
   }
 
   /**

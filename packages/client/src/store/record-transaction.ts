@@ -30,10 +30,15 @@ interface TransactionContext {
 
 type MetadataOverrides = Partial<Pick<RecordMetadata, 'id' | 'createdAt' | 'updatedAt'>>;
 
+/** Only `editRecord` writes these, and they are the slowest fields to validate. */
+const TIMESTAMP_MAP_FIELDS = ['fieldTimestamps', 'versionVector'];
+
 /** Returns the normalized `changes`. Fields that only a newer app knows are left out of the validation. */
 function parseChanges<Edited extends AnyRecord>(record: Edited, changes: Partial<Edited>): Partial<Edited> {
   const schema = RECORD_SCHEMAS[record.type];
-  const knownEntries = Object.entries(record).filter(([field]) => field in schema.shape);
+  const knownEntries = Object.entries(record).filter(
+    ([field]) => field in schema.shape && !TIMESTAMP_MAP_FIELDS.includes(field),
+  );
   const changedEntries = Object.entries(changes).filter(([, value]) => value !== undefined);
   const parsedRecord: FieldValues = schema.parse(Object.fromEntries([...knownEntries, ...changedEntries]));
   return Object.fromEntries(
@@ -77,7 +82,7 @@ export class RecordTransaction extends RecordReader {
   }
 
   deleteRecord(record: AnyRecord): void {
-    this.updateRecord(record, { deleted: true, deletionRootId: record.id });
+    this.putRecord(editRecord(record, { deleted: true, deletionRootId: record.id }, this.context));
   }
 
   /** Stores a whole record as it is, without validation or new field timestamps. */

@@ -5,7 +5,7 @@ import { replicateRxCollection, type RxReplicationState } from 'rxdb/plugins/rep
 import { firstValueFrom, from, race, Subject, type Subscription } from 'rxjs';
 import sql from 'sql-template-tag';
 
-import { isSameSyncedDocument, type RecordDocument } from '../store/record-document.ts';
+import type { RecordDocument } from '../store/record-document.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import { pushInBatches } from './push-batches.ts';
 import { purgeRejectedCopies } from './rejected-records.ts';
@@ -19,15 +19,6 @@ type PushRow = RxReplicationWriteToMasterRow<RecordDocument>;
 
 function createSyncedDocument(record: AnyRecord): WithDeleted<RecordDocument> {
   return { id: record.id, syncState: 'synced', record, _deleted: false };
-}
-
-/**
- * RxDB offers every resolved conflict for push again; those equal their known server state and are skipped. A synced
- * document that differs from it lost its metadata to a kill, and pushing it fetches what a pull would now drop.
- */
-function isPushRequired({ newDocumentState, assumedMasterState }: PushRow): boolean {
-  if (newDocumentState.syncState === 'rejected') return false;
-  return !assumedMasterState || !isSameSyncedDocument(newDocumentState, assumedMasterState);
 }
 
 /**
@@ -65,8 +56,7 @@ export class Replication {
       push: {
         batchSize: DEFAULT_BATCH_SIZE,
         handler: (rows) => this.runHandler(() => this.pushRows(rows)),
-        // Lets a pulled record's metadata be written before the push checkpoint passes that record. After a kill
-        // between the two in the other order, the record would never update again.
+        // Lets RxDB finish storing a pulled page before the push checkpoint passes its records.
         waitBeforePersist: () => new Promise((resolve) => setTimeout(resolve, 0)),
       },
     });
@@ -145,7 +135,11 @@ export class Replication {
 
   /** Returns every pushed row as a conflict, which makes RxDB store it as `synced` or `rejected`. */
   private async pushRows(rows: PushRow[]): Promise<WithDeleted<RecordDocument>[]> {
-    const records = rows.filter(isPushRequired).map((row) => row.newDocumentState.record);
+    // RxDB also offers each resolved conflict, which is `synced` or `rejected` by now.
+    const records = rows
+      .map((row) => row.newDocumentState)
+      .filter((document) => document.syncState === 'pending')
+      .map((document) => document.record);
     if (records.length === 0) return [];
 
     this.startedPushCount++;

@@ -104,7 +104,7 @@ export class SyncApi {
     const body = parseResponseBody(response, schema);
     const serverTime = Date.parse(response.headers.get('Date') ?? '');
     if (!Number.isNaN(serverTime)) await this.clock.recordServerTime(serverTime);
-    // Stored before the body is used, so that the device never holds server state beyond its watermark.
+    // Advanced before the body is used, so that the device never holds server state beyond its watermark.
     const { data: watermark } = timestampSchema.safeParse(response.headers.get(WATERMARK_HEADER));
     if (watermark) await this.watermark.advance(watermark);
     return { body, bodyLength: response.text.length, durationMs };

@@ -112,7 +112,8 @@ export class SyncEngine {
       });
 
       const lastSyncedAt = new Date(this.store.clock.getTime()).toISOString();
-      await setLocalValue(this.store, LAST_SYNCED_AT_KEY, lastSyncedAt);
+      // A transaction, which also commits the deferred checkpoints.
+      await this.store.runTransaction((transaction) => setLocalValue(transaction, LAST_SYNCED_AT_KEY, lastSyncedAt));
       this.retryDelayMs = MIN_RETRY_DELAY_MS;
       this.api.batchLimits.reset();
       this.activity$.next({ isSyncing: false, failure: null, lastSyncedAt });

@@ -20,17 +20,18 @@ export interface SyncError {
 // SQLite uses a partial index only when the query repeats the index's condition.
 const UNSYNCED_RECORDS = sql`records WHERE sync_state <> 'synced'`;
 
+const PENDING_RECORDS = sql`${UNSYNCED_RECORDS} AND sync_state = 'pending'`;
 export const REJECTED_RECORDS = sql`${UNSYNCED_RECORDS} AND sync_state = 'rejected'`;
 
 export async function countUnsyncedRecords(reader: RecordReader): Promise<UnsyncedCounts> {
-  const rows = await reader.executeSql<{ syncState: string; count: number }>(sql`
-    SELECT sync_state AS syncState, count(*) AS count FROM ${UNSYNCED_RECORDS} GROUP BY sync_state`);
-  const counts = new Map(rows.map((row) => [row.syncState, row.count]));
-  return { pendingCount: counts.get('pending') ?? 0, rejectedCount: counts.get('rejected') ?? 0 };
+  const [counts] = await reader.executeSql<UnsyncedCounts>(sql`
+    SELECT (SELECT count(*) FROM ${PENDING_RECORDS}) AS pendingCount,
+      (SELECT count(*) FROM ${REJECTED_RECORDS}) AS rejectedCount`);
+  return counts ?? { pendingCount: 0, rejectedCount: 0 };
 }
 
 export async function hasPendingRecords(reader: RecordReader): Promise<boolean> {
-  const rows = await reader.executeSql(sql`SELECT 1 FROM ${UNSYNCED_RECORDS} AND sync_state = 'pending' LIMIT 1`);
+  const rows = await reader.executeSql(sql`SELECT 1 FROM ${PENDING_RECORDS} LIMIT 1`);
   return rows.length > 0;
 }
 

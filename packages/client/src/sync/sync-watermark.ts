@@ -1,4 +1,4 @@
-import { getLocalValue, removeLocalValue, setLocalValue } from '../sqlite/local-values.ts';
+import { buildLocalValueWrite, getLocalValue, removeLocalValue, setLocalValue } from '../sqlite/local-values.ts';
 import type { RecordStore } from '../store/record-store.ts';
 
 const WATERMARK_KEY = 'syncWatermark';
@@ -27,23 +27,23 @@ export class SyncWatermark {
     return this.stored?.value ?? null;
   }
 
+  /** Commits no later than the records of the response that carried `value`, since a transaction writes those. */
   async advance(value: string): Promise<void> {
-    if (this.isValid() && value > (this.getValue() ?? '')) await this.saveValue(value);
+    if (!this.isValid() || value <= (this.getValue() ?? '')) return;
+    this.stored = { deviceId: this.store.deviceId, value };
+    await this.store.deferWrite(buildLocalValueWrite(WATERMARK_KEY, this.stored));
   }
 
   /** Persisted, so that a reset that a kill interrupts runs again at the next start. */
   async invalidate(): Promise<void> {
-    await removeLocalValue(this.store, WATERMARK_KEY);
+    // A transaction, so that no deferred `advance` follows the removal.
+    await this.store.runTransaction((transaction) => removeLocalValue(transaction, WATERMARK_KEY));
     this.stored = null;
   }
 
-  clear(): Promise<void> {
-    return this.saveValue(null);
-  }
-
-  private async saveValue(value: string | null): Promise<void> {
-    const stored = { deviceId: this.store.deviceId, value };
-    await setLocalValue(this.store, WATERMARK_KEY, stored);
+  async clear(): Promise<void> {
+    const stored = { deviceId: this.store.deviceId, value: null };
+    await this.store.runTransaction((transaction) => setLocalValue(transaction, WATERMARK_KEY, stored));
     this.stored = stored;
   }
 }

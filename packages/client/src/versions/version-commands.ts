@@ -11,12 +11,13 @@ import sql from 'sql-template-tag';
 import type { RecordStore } from '../store/record-store.ts';
 import type { RecordTransaction } from '../store/record-transaction.ts';
 import type { NextVersion } from './release-queries.ts';
+import { INDEXED_VERSIONS } from './version-queries.ts';
 
 export type VersionChanges = Partial<Omit<NewFields<'versions'>, 'projectId'>>;
 
 async function assertLabelUnique(transaction: RecordTransaction, { id, projectId, label }: Version): Promise<void> {
   const otherVersions = await transaction.executeSql<{ label: string }>(
-    sql`SELECT label FROM versions WHERE project_id = ${projectId} AND id <> ${id}`,
+    sql`SELECT label FROM ${INDEXED_VERSIONS} WHERE project_id = ${projectId} AND id <> ${id}`,
   );
   if (otherVersions.some((version) => getUniquenessKey(version.label) === getUniquenessKey(label))) {
     throw new RuleViolationError('version_label_duplicate', { projectId, label });

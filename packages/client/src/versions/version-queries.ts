@@ -5,6 +5,10 @@ import sql from 'sql-template-tag';
 import { createSqlList } from '../sqlite/sqlite-connection.ts';
 import type { RecordReader } from '../store/record-reader.ts';
 import type { RecordStore } from '../store/record-store.ts';
+import { buildIndexedView } from '../store/record-views.ts';
+
+/** The `versions` view, for queries that need only ids, labels, statuses and target dates. */
+export const INDEXED_VERSIONS = buildIndexedView('versions', 'versions_by_project');
 
 export interface VersionSummary {
   version: Version;
@@ -65,7 +69,7 @@ export function observeVersionChoices(store: RecordStore, projectId: string | nu
   return store.observeQuery(['versions', 'projects'], async () => {
     const choices = await store.executeSql<VersionChoice>(sql`
       SELECT versions.id, project_id AS projectId, label, name AS projectName
-      FROM versions JOIN projects ON projects.id = project_id
+      FROM projects CROSS JOIN ${INDEXED_VERSIONS} ON project_id = projects.id
       WHERE ${projectId === null ? sql`NOT archived` : sql`project_id = ${projectId}`}`);
     return sortVersions(choices)
       .reverse()

@@ -1,9 +1,10 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { JournalEntry } from '../records/index.ts';
+
+const DAY_MS = 86_400_000;
 
 /** Returns the `YYYY-MM-DD` date of an instant in the device's time zone. */
 export function getCalendarDate(instant: Date | number): string {
@@ -21,7 +22,8 @@ export function addCalendarDays(calendarDate: string, dayCount: number): string 
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countCalendarDays(startDate: string, endDate: string): number {
-  return differenceInCalendarDays(parseCalendarDate(endDate), parseCalendarDate(startDate));
+  // Both parse as UTC midnight, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 /** Returns `timestamp` moved to a `YYYY-MM-DD` date, with the same local time of day. */
