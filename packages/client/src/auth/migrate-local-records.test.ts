@@ -32,6 +32,8 @@ for (const [account, local, expected] of [
   [{ body: '' }, { body: 'Local' }, { body: 'Local' }],
   [{ title: 'Account' }, { title: 'Local' }, { title: 'Account / Local' }],
   [{ labelsText: 'ui' }, { labelsText: 'sync' }, { labelsText: 'ui, sync' }],
+  [{ labelsText: 'build' }, { labelsText: 'ui' }, { labelsText: 'build, ui' }],
+  [{ title: 'Fix #123' }, { title: 'Fix #12' }, { title: 'Fix #123 / Fix #12' }],
   [{ category: 'lesson' }, { category: 'idea' }, { category: 'lesson' }],
 ]) {
   test(`migrating the draft ${JSON.stringify(local)} onto ${JSON.stringify(account)} loses no text`, async () => {
