@@ -40,7 +40,7 @@ export function createRowReader(table: Table, mapping: TableMapping): (row: Tabl
   }
   const dateOrder = resolveDateOrder(table, mapping);
   const utcColumns = mapping.columns.filter((_, index) => /utc\W*$/i.test(table.headers[index] ?? ''));
-  const totalRows = findTotalRows(table.rows);
+  const totalRows = findTotalRows(table.rows, mapping);
 
   return function readRow(row) {
     const { rowNumber } = row;
