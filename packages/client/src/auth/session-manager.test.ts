@@ -14,7 +14,7 @@ import {
   startWithoutAccount,
 } from '../../test/index.ts';
 import { createTestSessionManager } from '../../test/test-store.ts';
-import { addTextAttachment, createBackup, openSessionManager } from '../index.ts';
+import { addTextAttachment, createBackup, openSessionManager, restoreBackup } from '../index.ts';
 
 async function createSignedInServices() {
   const services = createTestClientServices();
@@ -143,6 +143,22 @@ for (const [name, offsetHours] of [
     assert.deepEqual(fileStore.getUris(fileStore.cacheDirectoryUri), []);
   });
 }
+
+test('a restart removes what an interrupted restore had extracted', async (context) => {
+  const services = createTestClientServices();
+  const { fileStore } = services;
+  const previousManager = await openSessionManager(services);
+  const store = await startWithoutAccount(previousManager);
+  const backupUri = await createBackup(store, fileStore);
+  // A killed process never runs the restore's own cleanup.
+  context.mock.method(fileStore, 'removePath', async () => {}, { times: 1 });
+  await restoreBackup(store, fileStore, backupUri);
+  await previousManager.close();
+
+  await createTestSessionManager(services);
+
+  assert.deepEqual(fileStore.getUris(fileStore.cacheDirectoryUri), [backupUri]);
+});
 
 test('a restart reopens the data without an account', async () => {
   const services = createTestClientServices();

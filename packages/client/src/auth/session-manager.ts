@@ -3,6 +3,7 @@ import { Mutex } from 'async-mutex';
 import { jwtDecode } from 'jwt-decode';
 import { type BehaviorSubject, filter, firstValueFrom, race, type Subscription } from 'rxjs';
 
+import { removeRestoreDirectory } from '../backup/restore-directory.ts';
 import { removeExpiredExports } from '../export/export-file.ts';
 import { createHttpClient, sendDeleteRequest } from '../http/http-client.ts';
 import type { AuthApi } from './auth-api.ts';
@@ -200,6 +201,9 @@ export class SessionManager {
 
 /** Resolves once the state is known. A migration that a kill interrupted goes on from there, and reports its progress. */
 export async function openSessionManager(services: SessionServices): Promise<SessionManager> {
+  // Not awaited, because it may hold thousands of files. A failure leaves it for the next start.
+  void removeRestoreDirectory(services.fileStore).catch(() => {});
+
   const sessionManager = new SessionManager(services, await openDeviceStateStore(services.sqlite));
   const migrationStart$ = sessionManager.state$.pipe(filter(({ status }) => status === 'migrating'));
   await firstValueFrom(race(migrationStart$, sessionManager.restoreSession()));

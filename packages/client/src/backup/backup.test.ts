@@ -13,6 +13,7 @@ import {
   createBackup,
   deleteRecord,
   getStoredFileUris,
+  moveToRestoreDirectory,
   restoreBackup,
   updateIssue,
 } from '../index.ts';
@@ -207,4 +208,23 @@ test('a refused restore leaves nothing extracted in the cache', async () => {
   await assert.rejects(restoreBytes(device, replaceText(await createSampleArchive(), 'crash.log', 'crush.log')));
 
   assert.deepEqual(device.fileStore.getUris('file:///cache'), ['file:///cache/picked.zip']);
+});
+
+test('a restore that fills the disk leaves only the archive', async () => {
+  const [device, bytes] = [await createDevice(), await createSampleArchive()];
+  device.fileStore.capacityByteCount = bytes.length + 100;
+
+  await assert.rejects(restoreBytes(device, bytes), /writing .* failed/);
+
+  assert.deepEqual([...device.fileStore.contentsByUri.keys()], ['file:///cache/picked.zip']);
+});
+
+test('a restore removes the archive that was moved to its directory', async () => {
+  const { store, fileStore } = await createDevice();
+  await fileStore.writeChunks('file:///cache/picked.zip', [await createSampleArchive()]);
+  const uri = await moveToRestoreDirectory(fileStore, 'file:///cache/picked.zip');
+
+  await restoreBackup(store, fileStore, uri);
+
+  assert.deepEqual(fileStore.getUris('file:///cache'), []);
 });

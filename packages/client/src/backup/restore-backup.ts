@@ -13,6 +13,7 @@ import { decodeJson } from './archive-format.ts';
 import { collectBytes } from './chunk-streams.ts';
 import { type ArchivedAttachment, extractBackup } from './extract-backup.ts';
 import { createIdMapper, getRelinkedFields, type IdMapper, mapRecordIds } from './purged-ids.ts';
+import { getRestoreDirectoryUri, removeRestoreDirectory } from './restore-directory.ts';
 
 /** Merges by the archived field timestamps, so that a newer edit wins. Only `deleted` gets a new timestamp. */
 function getRestoredRecord(stored: AnyRecord | undefined, archived: AnyRecord, context: EditContext): AnyRecord {
@@ -63,7 +64,7 @@ export async function restoreBackup(
     return getStoredFileName({ id: restoredId, mimeType });
   }
 
-  const outputUri = `${fileStore.cacheDirectoryUri}/restore`;
+  const outputUri = getRestoreDirectoryUri(fileStore);
   try {
     const { pageNames, fileNames } = await extractBackup({
       archive: { fileStore, uri },
@@ -83,6 +84,6 @@ export async function restoreBackup(
     }
     return { recordCount, fileCount: fileNames.length };
   } finally {
-    await fileStore.removePath(outputUri);
+    await removeRestoreDirectory(fileStore);
   }
 }

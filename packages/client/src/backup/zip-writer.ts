@@ -5,7 +5,7 @@ import { Zip, type ZipInputFile } from 'fflate';
 import { ImportError } from '../import/import-error.ts';
 import { STORED_METHOD } from './zip-reader.ts';
 
-// fflate does not write ZIP64, and would corrupt a larger archive without an error.
+// A larger archive needs ZIP64, which `listZipEntries` does not read.
 const MAX_ARCHIVE_BYTES = 4_000_000_000;
 const MAX_ENTRY_COUNT = 65_000;
 

@@ -1,4 +1,10 @@
-import { exportIssuesCsv, exportJournalMarkdown, observeProjects, restoreBackup } from '@tracker/client';
+import {
+  exportIssuesCsv,
+  exportJournalMarkdown,
+  moveToRestoreDirectory,
+  observeProjects,
+  restoreBackup,
+} from '@tracker/client';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import FileArchive from 'lucide-react-native/icons/file-archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
@@ -34,11 +40,10 @@ export function BackupScreen(): ReactNode {
     await task.runTask({ label: 'Restoring…', failureTitle: "Couldn't restore" }, async (options) => {
       const [file] = await pickFiles({ multiple: false });
       if (!file) return;
+      const archiveUri = await moveToRestoreDirectory(fileStore, file.uri);
       // The restore must know what other devices have deleted permanently.
       await refreshRecords();
-      const { recordCount, fileCount } = await restoreBackup(store, fileStore, file.uri, options).finally(() =>
-        fileStore.removePath(file.uri),
-      );
+      const { recordCount, fileCount } = await restoreBackup(store, fileStore, archiveUri, options);
       const message =
         recordCount + fileCount === 0
           ? 'Everything in it was already here.'
