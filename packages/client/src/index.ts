@@ -17,6 +17,7 @@ export * from './projects/index.ts';
 export * from './reporters/index.ts';
 export * from './search/search-queries.ts';
 export * from './settings/index.ts';
+export * from './sqlite/statement-cache.ts';
 export * from './store/index.ts';
 export * from './sync/index.ts';
 export * from './versions/index.ts';

@@ -2,14 +2,15 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
-import type { SqliteDatabase, SqliteDriver, SqlValue } from '../src/index.ts';
+import { type SqliteDatabase, type SqliteDriver, type SqlValue, StatementCache } from '../src/index.ts';
 
 function wrapDatabase(database: DatabaseSync, closeDatabase: () => void): SqliteDatabase {
+  const cache = new StatementCache((text) => database.prepare(text));
   return {
     executeScript: async (script) => database.exec(script),
     // node:sqlite returns rows without a prototype, and under Jest from another realm. expo-sqlite does neither.
     executeStatement: async <Row>(statement: string, parameters: SqlValue[]) =>
-      Array.from(database.prepare(statement).all(...parameters), (row) => ({ ...row }) as Row),
+      Array.from((await cache.getStatement(statement)).all(...parameters), (row) => ({ ...row }) as Row),
     close: async () => closeDatabase(),
   };
 }

@@ -4,7 +4,7 @@ import { getGenericPassword, setGenericPassword } from 'react-native-keychain';
 import { keychain } from './keychain.ts';
 import { sqliteDriver } from './sqlite-driver.ts';
 
-const mockDatabase = { execAsync: jest.fn(), getAllAsync: jest.fn(), closeAsync: jest.fn() };
+const mockDatabase = { execAsync: jest.fn(), prepareAsync: jest.fn(), closeAsync: jest.fn() };
 
 jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: jest.fn(async () => mockDatabase),
@@ -64,6 +64,12 @@ describe('keychain', () => {
 });
 
 describe('sqliteDriver', () => {
+  const statement = {
+    executeAsync: async ([value]) => ({ getAllAsync: async () => [{ value }] }),
+    finalizeAsync: jest.fn(async () => {}),
+  };
+  mockDatabase.prepareAsync.mockResolvedValue(statement);
+
   test("a transaction runs on the database's one private connection", async () => {
     const database = await sqliteDriver.openDatabase('account.db');
 
@@ -75,10 +81,18 @@ describe('sqliteDriver', () => {
   });
 
   test('a statement returns the rows for its parameters', async () => {
-    mockDatabase.getAllAsync.mockImplementationOnce(async (_statement, [value]) => [{ value }]);
     const database = await sqliteDriver.openDatabase('account.db');
 
     expect(await database.executeStatement('SELECT ? AS value', [7])).toEqual([{ value: 7 }]);
+  });
+
+  test("an evicted statement's earlier error does not fail another statement", async () => {
+    statement.finalizeAsync.mockRejectedValueOnce(new Error('database or disk is full'));
+    const database = await sqliteDriver.openDatabase('account.db');
+    for (let number = 1; number <= 100; number++) await database.executeStatement(`SELECT ${number}`, []);
+
+    expect(await database.executeStatement('SELECT ? AS value', [7])).toEqual([{ value: 7 }]);
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
   });
 
   test('close closes the connection', async () => {

@@ -47,11 +47,14 @@ function isNoteSource(record: AnyRecord): record is IssueNote | StageChange {
   return record.type === 'issue_notes';
 }
 
-/** Returns the issues that own one of the notes in `records` and are not in `records` themselves. */
+/** Returns the non-deleted issues that own one of the notes in `records` and are not in `records` themselves. */
 async function findIssuesOfNotes(executor: SqlExecutor, records: AnyRecord[]): Promise<AnyRecord[]> {
   const issueIds = new Set(records.filter(isNoteSource).map((record) => record.issueId));
   for (const { id } of records) issueIds.delete(id);
-  return issueIds.size === 0 ? [] : new RecordReader(executor).findRecordsByIds('issues', [...issueIds]);
+  if (issueIds.size === 0) return [];
+  return new RecordReader(executor).selectRecords(
+    sql`SELECT document FROM ${createSqlList([...issueIds])} AS list CROSS JOIN issues ON issues.id = list.value`,
+  );
 }
 
 /**
