@@ -42,6 +42,7 @@ export function observeIssueKindSummaries(store: RecordStore): Observable<IssueK
 
 /** Returns the reason that `deleteIssueKind` would refuse, or null. */
 export async function checkIssueKindDeletion(reader: RecordReader, kindId: string): Promise<IssueKindViolation | null> {
-  const issueCount = await reader.countRecords('issues', sql`WHERE kind_id = ${kindId}`);
-  return findKindDeletionViolation(issueCount, await reader.countRecords('issue_kinds'));
+  // One issue is enough to refuse.
+  const issues = await reader.executeSql(sql`SELECT 1 FROM issues WHERE kind_id = ${kindId} LIMIT 1`);
+  return findKindDeletionViolation(issues.length, await reader.countRecords('issue_kinds'));
 }
