@@ -62,7 +62,7 @@ const OPERATIONS: Record<string, Operation> = {
   '/pull': {
     summary: 'Get the records that changed after a checkpoint',
     needsToken: true,
-    errors: [400, 409],
+    errors: [400, 409, 413],
     schema: {
       headers: watermarkHeadersSchema,
       response: { 200: pullResponseSchema.extend({ documents: z.array(recordSchema) }) },

@@ -45,6 +45,19 @@ test('a limit over 1000 is refused', async () => {
   assert.match(response.json().message, /limit must be between 1 and 1000, received 5000/);
 });
 
+test('a page over 32,000,000 bytes is refused with the limit that fits', async () => {
+  const session = await server.signIn();
+  // JSON takes six bytes for each control character, so a record has 600,000 bytes and a few hundred more.
+  const description = '\u0001'.repeat(100_000);
+  for (let batchIndex = 0; batchIndex < 3; batchIndex++)
+    await session.pushRecords(Array.from({ length: 20 }, () => buildRecord('projects', { description })));
+
+  const response = await session.pullRecords();
+
+  assert.equal(response.statusCode, 413);
+  assert.match(response.json().message, /32000000 bytes: limit must be at most 53 here, received 200/);
+});
+
 test("an owner cannot read another owner's records", async () => {
   await (await server.signIn()).pushRecords([buildRecord('projects')]);
 
