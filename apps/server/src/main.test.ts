@@ -44,5 +44,5 @@ test('the server refuses to start with a changed EMAIL_HASH_KEY', async () => {
 });
 
 test('/health reports the schema version', async () => {
-  assert.deepEqual((await server.app.inject('/health')).json(), { schemaVersion: 1 });
+  assert.deepEqual((await server.app.inject('/health')).json(), { schemaVersion: 2 });
 });

@@ -2,10 +2,12 @@ import { type Migration, Migrator } from 'kysely/migration';
 
 import type { Database } from './database.ts';
 import { createInitialSchema } from './migrations/001-initial-schema.ts';
+import { createParentIndexes } from './migrations/002-parent-indexes.ts';
 
 /** Append only: a migration that has been released never changes. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-initial-schema': { up: createInitialSchema },
+  '002-parent-indexes': { up: createParentIndexes },
 };
 
 export const SCHEMA_VERSION = Object.keys(MIGRATIONS).length;

@@ -51,7 +51,7 @@ export function createConstraintSource(client: pg.PoolClient, tables: RecordTabl
     async findUsedKindIds(kindIds, excludedIssueIds) {
       const rows = await selectRows<{ kind_id: string }>(
         `SELECT DISTINCT kind_id FROM issues
-         WHERE owner_id = $1 AND kind_id = ANY($2::uuid[]) AND id <> ALL($3::uuid[]) AND NOT deleted`,
+         WHERE owner_id = $1 AND kind_id = ANY($2::uuid[]) AND id NOT IN (SELECT unnest($3::uuid[])) AND NOT deleted`,
         kindIds,
         excludedIssueIds,
       );

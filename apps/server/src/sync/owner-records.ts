@@ -1,11 +1,11 @@
 import { type AnyRecord, RECORD_TYPES, type RecordSource, type RecordType, type Relation } from '@tracker/domain';
-import { snakeCase } from 'change-case';
 import type pg from 'pg';
 
 import { createAccountGoneError } from '../http-error.ts';
 import { runPreparedQuery } from './prepared-query.ts';
 import { getColumnValues } from './record-sql.ts';
 import type { RecordTables } from './record-tables.ts';
+import { buildReferenceStatement } from './reference-sql.ts';
 
 // PostgreSQL writes one chunk while Node serializes the next.
 const RECORDS_PER_STATEMENT = 100;
@@ -63,15 +63,8 @@ export class OwnerRecords implements RecordSource {
     return this.selectRecordsByIds(type, ids, 'true');
   }
 
-  findReferencingRecords({ type, field, onDelete, isArray }: Relation, targetIds: string[]): Promise<AnyRecord[]> {
-    const conditions = [
-      isArray ? `${snakeCase(field)} && $2::uuid[]` : `${snakeCase(field)} IN (SELECT unnest($2::uuid[]))`,
-    ];
-    if (onDelete === 'clear') conditions.push(`cleared_references -> '${field}' ?| $2::uuid[]::text[]`);
-    return this.selectRecords(
-      `${this.buildSelect(type)} AND (${conditions.join(' OR ')}) ORDER BY synced_at`,
-      targetIds,
-    );
+  findReferencingRecords(relation: Relation, targetIds: string[]): Promise<AnyRecord[]> {
+    return this.selectRecords(buildReferenceStatement(this.tables, relation), targetIds);
   }
 
   /** Gives each record its own `synced_at`, in steps of 1 ms after `startTime`. No stored record has one of `newIds`. */
@@ -95,12 +88,10 @@ export class OwnerRecords implements RecordSource {
     await Promise.all(writes);
   }
 
-  private buildSelect(type: RecordType): string {
-    return `SELECT ${this.tables[type].jsonExpression}::json AS record FROM ${type} WHERE owner_id = $1`;
-  }
-
   private selectRecordsByIds(type: RecordType, ids: string[], condition: string): Promise<AnyRecord[]> {
-    const lookup = `${this.buildSelect(type)} AND id = requested_id AND ${condition} LIMIT 1`;
+    const lookup = `
+      SELECT ${this.tables[type].jsonExpression}::json AS record FROM ${type}
+      WHERE owner_id = $1 AND id = requested_id AND ${condition} LIMIT 1`;
     return this.selectRecords(
       `SELECT record FROM unnest($2::uuid[]) AS requested_id, LATERAL (${lookup}) AS stored`,
       ids,
