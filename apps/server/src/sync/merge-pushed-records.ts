@@ -2,14 +2,13 @@ import {
   type AnyRecord,
   findTextConflict,
   mergeRecords,
-  RECORD_SCHEMAS,
   type RecordChange,
   type RecordType,
   type Rejection,
 } from '@tracker/domain';
 
 import type { OwnerRecords } from './owner-records.ts';
-import { formatRejectionReason } from './parse-pushed-records.ts';
+import { validateRecord } from './validate-record.ts';
 
 /** Returns the stored record, of any type, for each id in `records`. */
 async function findStoredRecords(ownerRecords: OwnerRecords, records: AnyRecord[]): Promise<Map<string, AnyRecord>> {
@@ -59,8 +58,8 @@ export async function mergePushedRecords(
 
     const record = mergeRecords(current, incoming);
     // Two maps within their size limit can merge into one beyond it.
-    const { error } = RECORD_SCHEMAS[type].safeParse(record);
-    if (error) rejected.push({ id, reason: formatRejectionReason(error) });
+    const validation = validateRecord(type, record);
+    if ('reason' in validation) rejected.push({ id, reason: validation.reason });
     changes.set(id, { previous, record });
 
     const textConflict = findTextConflict(current, incoming);

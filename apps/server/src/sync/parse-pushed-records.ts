@@ -8,21 +8,16 @@ import {
   type PushBody,
   RECORD_SCHEMAS,
   RECORD_TYPES,
-  type RecordType,
   type Rejection,
 } from '@tracker/domain';
-import * as z from 'zod';
+
+import { validateRecord, type ValidationResult } from './validate-record.ts';
 
 const EXTERNAL_DEVICE_ID = 'external';
-const MAX_REASON_LENGTH = 500;
 const YEAR_MS = 365.25 * 24 * 3_600_000;
 
 // No edit could follow one at the end of year 9999. This limit moves with the clock, so a later edit always fits.
 const MAX_YEARS_AHEAD = 1000;
-
-const COMPILED_SCHEMAS = new Map<unknown, (typeof RECORD_SCHEMAS)[RecordType]>(
-  RECORD_TYPES.map((type) => [type, z.compile(RECORD_SCHEMAS[type])]),
-);
 
 export interface PushedRecord {
   /** The fields as sent, before schema defaults and normalization. */
@@ -43,30 +38,25 @@ function addExternalTimestamps({ sentValues, record }: PushedRecord): AnyRecord 
   };
 }
 
-export function formatRejectionReason(error: z.ZodError): string {
-  return error.issues
-    .map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
-    .join('; ')
-    .slice(0, MAX_REASON_LENGTH);
-}
-
 function isOversized(value: unknown, remainingDepth: number): boolean {
   if (typeof value !== 'object' || value === null || remainingDepth === 0) return false;
   const entries = Object.values(value);
   return entries.length > MAX_COLLECTION_SIZE || entries.some((entry) => isOversized(entry, remainingDepth - 1));
 }
 
-function parseRecord(sentValues: FieldValues, maxTimestamp: string): { record: AnyRecord } | { reason: string } {
-  const schema = COMPILED_SCHEMAS.get(sentValues.type);
-  if (!schema) return { reason: `type must be one of ${RECORD_TYPES.join(', ')}` };
+function parseRecord(sentValues: FieldValues, maxTimestamp: string): ValidationResult {
+  const type = RECORD_TYPES.find((candidate) => candidate === sentValues.type);
+  if (!type) return { reason: `type must be one of ${RECORD_TYPES.join(', ')}` };
 
   // zod validates every entry before it checks the size, which takes seconds for a million entries.
-  const oversizedField = Object.keys(schema.shape).find((field) => isOversized(sentValues[field], 2));
+  const oversizedField = Object.keys(RECORD_SCHEMAS[type].shape).find((field) => isOversized(sentValues[field], 2));
   if (oversizedField)
     return { reason: `${oversizedField}: no array or map may hold over ${MAX_COLLECTION_SIZE} entries` };
 
-  const { data: record, error } = schema.safeParse(sentValues);
-  if (error) return { reason: formatRejectionReason(error) };
+  const result = validateRecord(type, sentValues);
+  if ('reason' in result) return result;
+
+  const { record } = result;
   if (getLatestTimestamp(record) > maxTimestamp) {
     return { reason: `updatedAt and field timestamps must be at most ${MAX_YEARS_AHEAD} years ahead of the server` };
   }
