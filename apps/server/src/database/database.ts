@@ -35,6 +35,11 @@ const PLANNER_SETTINGS = `
 // Releases the locks of a server process that froze or lost its network inside a transaction.
 const TIMEOUT_SETTING = "SET idle_in_transaction_session_timeout = '60s'";
 
+// PostgreSQL's defaults, which an operator may have changed. pg parses only ISO dates, a checkpoint is read as a float,
+// and a push must see what was committed while it waited for the owner's lock.
+const DEFAULT_SETTINGS = `
+  SET DateStyle = ISO; SET extra_float_digits = 1; SET default_transaction_isolation = 'read committed'`;
+
 /** Throws an error that names DATABASE_URL, the host and the cause when the server does not answer. */
 export async function connectDatabase(databaseUrl: string): Promise<Database> {
   const pool = new pg.Pool({
@@ -43,7 +48,7 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     keepAlive: true,
     // Statements that are issued together share one round trip.
     pipeline: true,
-    onConnect: (client) => client.query(`${PLANNER_SETTINGS}; ${TIMEOUT_SETTING}`),
+    onConnect: (client) => client.query([PLANNER_SETTINGS, TIMEOUT_SETTING, DEFAULT_SETTINGS].join(';')),
   });
   // A dropped connection emits 'error', which ends the process unless it has a listener. The running query rejects
   // with the same error, and the pool replaces the connection.
@@ -67,6 +72,7 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await pool.connect();
   try {
+    // BEGIN shares a round trip with the first statements. Those must not write, since they also run if it fails.
     const [, result] = await Promise.all([client.query('BEGIN'), runStatements(client)]);
     await client.query('COMMIT');
     client.release();
