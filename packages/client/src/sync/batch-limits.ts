@@ -29,6 +29,10 @@ export class BatchLimits {
   recordTimeout(): void {
     // One record cannot be split further.
     if (this.maxRecordCount === 1) this.timeoutMs = EXTENDED_TIMEOUT_MS;
+    this.halveRecordCount();
+  }
+
+  halveRecordCount(): void {
     this.maxRecordCount = Math.ceil(this.maxRecordCount / 2);
   }
 

@@ -62,19 +62,14 @@ export class SyncApi {
   }
 
   async pullRecords(checkpoint: Checkpoint | undefined): Promise<PulledPage> {
-    const fittingCount = Math.ceil(this.batchLimits.getMaxBodyLength() / this.pulledRecordLength);
-    const limit = Math.min(this.batchLimits.maxRecordCount, fittingCount);
-    const sinceParameter = checkpoint ? `&since=${encodeURIComponent(checkpoint.updatedAt)}` : '';
-    const { body, bodyLength, durationMs } = await this.requestJson(
-      { method: 'GET', path: `/pull?limit=${limit}${sinceParameter}` },
-      pullResponseSchema,
-    );
-
-    const recordCount = body.documents.length;
-    const isLast = recordCount < limit;
-    this.batchLimits.recordTransfer({ recordCount, bodyLength }, durationMs);
-    this.pulledRecordLength = isLast ? 1 : bodyLength / recordCount;
-    return { records: body.documents as AnyRecord[], checkpoint: body.checkpoint ?? checkpoint, isLast };
+    try {
+      return await this.requestPage(checkpoint);
+    } catch (error) {
+      // The server refuses a page that is too large, which a single record never is.
+      if (!hasHttpStatus(error, 413) || this.batchLimits.maxRecordCount === 1) throw error;
+      this.batchLimits.halveRecordCount();
+      return this.pullRecords(checkpoint);
+    }
   }
 
   /** Returns the server's state of each record whose result differs from what was sent. */
@@ -90,6 +85,22 @@ export class SyncApi {
   /** Until this reaches 0, every request fails without being sent. */
   getRemainingRetryAfterMs(): number {
     return this.retryAfter ? Math.max(0, Math.ceil(this.retryAfter.endTime - performance.now())) : 0;
+  }
+
+  private async requestPage(checkpoint: Checkpoint | undefined): Promise<PulledPage> {
+    const fittingCount = Math.ceil(this.batchLimits.getMaxBodyLength() / this.pulledRecordLength);
+    const limit = Math.min(this.batchLimits.maxRecordCount, fittingCount);
+    const sinceParameter = checkpoint ? `&since=${encodeURIComponent(checkpoint.updatedAt)}` : '';
+    const { body, bodyLength, durationMs } = await this.requestJson(
+      { method: 'GET', path: `/pull?limit=${limit}${sinceParameter}` },
+      pullResponseSchema,
+    );
+
+    const recordCount = body.documents.length;
+    const isLast = recordCount < limit;
+    this.batchLimits.recordTransfer({ recordCount, bodyLength }, durationMs);
+    this.pulledRecordLength = isLast ? 1 : bodyLength / recordCount;
+    return { records: body.documents as AnyRecord[], checkpoint: body.checkpoint ?? checkpoint, isLast };
   }
 
   private async requestJson<Body>(
