@@ -1,6 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
 
+import { Screen } from './screen.tsx';
 import { EmptyState } from './status-views.tsx';
 
 interface ErrorBoundaryState {
@@ -18,12 +19,14 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
   override render(): ReactNode {
     if (!this.state.hasError) return this.props.children;
     return (
-      <EmptyState
-        icon={TriangleAlert}
-        title="Something went wrong"
-        message="Everything you saved is still on this device."
-        action={{ label: 'Restart', onPress: () => this.setState({ hasError: false }) }}
-      />
+      <Screen contentStyle={{ flexGrow: 1 }}>
+        <EmptyState
+          icon={TriangleAlert}
+          title="Something went wrong"
+          message="Everything you saved is still on this device."
+          action={{ label: 'Restart', onPress: () => this.setState({ hasError: false }) }}
+        />
+      </Screen>
     );
   }
 }
