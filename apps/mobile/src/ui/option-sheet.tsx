@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { getSearchTerms, normalizeSearchText } from '@tracker/domain';
 import Check from 'lucide-react-native/icons/check';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RowCell } from './card.tsx';
+import { RowCell, RowGroup } from './card.tsx';
 import { Icon, type IconSource } from './icon.tsx';
 import { ListRow } from './list-row.tsx';
 import { SearchField } from './search-field.tsx';
@@ -21,29 +21,42 @@ export interface Option<Value> {
   label: string;
   description?: string;
   icon?: IconSource;
+  /** For a version label or a build number. */
+  isMonospace?: boolean;
 }
 
-function OptionRow({
+interface SelectionProps<Value> {
+  selectedValue: Value;
+  onSelect(value: Value): void;
+  onClose(): void;
+}
+
+function OptionRow<Value>({
   option,
-  isSelected,
-  onPress,
-}: {
-  option: Option<unknown>;
-  isSelected: boolean;
-  onPress(): void;
-}): ReactNode {
-  const { label, description, icon } = option;
+  selectedValue,
+  onSelect,
+  onClose,
+}: SelectionProps<Value> & { option: Option<Value> }): ReactNode {
+  const { label, description, icon, isMonospace } = option;
+  const isSelected = option.value === selectedValue;
+
+  function selectOption(): void {
+    onClose();
+    onSelect(option.value);
+  }
+
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       label={description ? `${label}, ${description}` : label}
-      onPress={onPress}
+      onPress={selectOption}
     >
       <ListRow
         title={label}
         subtitle={description}
         icon={icon}
+        isMonospace={isMonospace}
         trailing={isSelected && <Icon source={Check} color="accent" />}
       />
     </Touchable>
@@ -57,16 +70,13 @@ function filterOptions<Value>(options: Option<Value>[], searchText: string): Opt
   );
 }
 
-interface OptionSheetProps<Value> {
+interface OptionSheetProps<Value> extends SelectionProps<Value> {
   title: string;
   options: Option<Value>[];
-  selectedValue: Value;
-  onSelect(value: Value): void;
-  onClose(): void;
 }
 
 interface ControlledOptionSheetProps<Value> extends OptionSheetProps<Value> {
-  /** Null hides the search field. */
+  /** Null for a few options, which get a compact sheet. */
   search: { label?: string; value: string; onChange(value: string): void } | null;
   emptyText?: string;
   onEndReached?(): void;
@@ -76,42 +86,47 @@ interface ControlledOptionSheetProps<Value> extends OptionSheetProps<Value> {
 export function ControlledOptionSheet<Value>({
   title,
   options,
-  selectedValue,
   search,
   emptyText = search?.value ? 'No matches' : 'Nothing to choose from',
   onEndReached,
-  onSelect,
-  onClose,
+  ...selectionProps
 }: ControlledOptionSheetProps<Value>): ReactNode {
   const insets = useSafeAreaInsets();
-
-  function selectOption({ value }: Option<Value>): void {
-    onClose();
-    onSelect(value);
-  }
+  const padding = { paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN };
 
   return (
-    <Sheet title={title} onClose={onClose}>
-      {search && (
-        <View style={styles.search}>
-          <SearchField label="Search" {...search} />
-        </View>
+    <Sheet title={title} isCompact={!search} onClose={selectionProps.onClose}>
+      {search ? (
+        <>
+          <View style={styles.search}>
+            <SearchField label="Search" {...search} />
+          </View>
+          <FlashList
+            data={options}
+            keyExtractor={(option) => String(option.value)}
+            renderItem={({ item, index }) => (
+              <RowCell isFirst={index === 0} isLast={index === options.length - 1}>
+                <OptionRow option={item} {...selectionProps} />
+              </RowCell>
+            )}
+            ListEmptyComponent={<EmptySection text={emptyText} />}
+            onEndReached={onEndReached}
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            contentContainerStyle={padding}
+          />
+        </>
+      ) : (
+        <ScrollView style={styles.compactList} keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
+          {options.length === 0 && <EmptySection text={emptyText} />}
+          <RowGroup>
+            {options.map((option) => (
+              <OptionRow key={String(option.value)} option={option} {...selectionProps} />
+            ))}
+          </RowGroup>
+        </ScrollView>
       )}
-      <FlashList
-        data={options}
-        keyExtractor={(option) => String(option.value)}
-        renderItem={({ item, index }) => (
-          <RowCell isFirst={index === 0} isLast={index === options.length - 1}>
-            <OptionRow option={item} isSelected={item.value === selectedValue} onPress={() => selectOption(item)} />
-          </RowCell>
-        )}
-        ListEmptyComponent={<EmptySection text={emptyText} />}
-        onEndReached={onEndReached}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom: insets.bottom + SCREEN_MARGIN }}
-      />
     </Sheet>
   );
 }
@@ -129,5 +144,6 @@ export function OptionSheet<Value>({ options, ...sheetProps }: OptionSheetProps<
 }
 
 const styles = StyleSheet.create({
+  compactList: { flexGrow: 0 },
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
 });

@@ -1,25 +1,31 @@
 import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, use, useEffect } from 'react';
-import { Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from './app-text.tsx';
 import { IconButton } from './icon-button.tsx';
 import { useColors } from './theme.ts';
 
+const MAX_HEIGHT = '80%';
+
 interface SheetProps {
   title: string;
+  /** Makes the bottom sheet only as high as `children`, which then cannot be a virtualized list. */
+  isCompact?: boolean;
   onClose(): void;
   children: ReactNode;
 }
 
 /** Open while mounted: the system page sheet on iOS, and a bottom sheet over a scrim on Android. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, isCompact, onClose, children }: SheetProps): ReactNode {
   const { background: backgroundColor, separator: borderColor } = useColors();
   const navigation = use(NavigationContext);
   // A share or a link can open a screen meanwhile. Android would put it beneath the sheet, and on iOS
   // react-native-screens would dismiss the sheet without `onRequestClose`.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
+  // The keyboard of the screen beneath would cover a compact sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   const content = (
     <>
@@ -49,7 +55,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   return (
     <Modal animationType="fade" transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
       <Pressable aria-hidden style={[StyleSheet.absoluteFill, styles.scrim]} onPress={onClose} />
-      <View style={[styles.bottomSheet, { backgroundColor, borderColor }]}>{content}</View>
+      <View style={[styles.bottomSheet, !isCompact && styles.fullHeight, { backgroundColor, borderColor }]}>
+        {content}
+      </View>
     </Modal>
   );
 }
@@ -64,9 +72,10 @@ const styles = StyleSheet.create({
     paddingTop: 8,
   },
   pageSheet: { flex: 1 },
+  fullHeight: { height: MAX_HEIGHT },
   scrim: { backgroundColor: '#00000080' },
   bottomSheet: {
-    height: '80%',
+    maxHeight: MAX_HEIGHT,
     marginTop: 'auto',
     // In the dark theme the scrim alone does not set the sheet apart.
     borderWidth: StyleSheet.hairlineWidth,

@@ -31,6 +31,7 @@ function DeploymentForm({ environmentId, buildId, builds, environments }: Deploy
   const buildOptions = builds.map((build) => ({
     value: build.id,
     label: formatBuild(build),
+    isMonospace: true,
     description: formatTimestampDay(build.builtAt, currentTime),
   }));
 

@@ -82,7 +82,12 @@ export const IssueFilterBar = memo(function IssueFilterBar({
         <FilterPill
           title="Version"
           anyLabel="All versions"
-          options={versions.map(({ id, label, projectName }) => ({ value: id, label, description: projectName }))}
+          options={versions.map(({ id, label, projectName }) => ({
+            value: id,
+            label,
+            description: projectName,
+            isMonospace: true,
+          }))}
           value={filter.versionId}
           onChange={(versionId) => onChange({ versionId })}
         />

@@ -9,6 +9,7 @@ export function useVersionOptions(projectId: string): Option<string>[] {
   return versions.map(({ id, label, status }) => ({
     value: id,
     label,
+    isMonospace: true,
     description: VERSION_STATUS_STYLES[status].label,
   }));
 }

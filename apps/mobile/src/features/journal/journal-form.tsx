@@ -72,7 +72,12 @@ function LinkFields({ form: { control, setValue } }: { form: UseFormReturn<Journ
           control={control}
           name="versionId"
           label="Version"
-          options={versions.map(({ id, label, projectName }) => ({ value: id, label, description: projectName }))}
+          options={versions.map(({ id, label, projectName }) => ({
+            value: id,
+            label,
+            description: projectName,
+            isMonospace: true,
+          }))}
           isOptional
           onChange={(versionId) => selectParentProject(versions.find((version) => version.id === versionId))}
         />

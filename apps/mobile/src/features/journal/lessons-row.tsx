@@ -1,7 +1,7 @@
 import { observeLessons } from '@tracker/client';
 import { getJournalEntryDate } from '@tracker/domain';
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useFeature } from '../../data/settings-context.ts';
 import { usePagedQuery } from '../../data/use-live-query.ts';
@@ -23,11 +23,6 @@ export function LessonsRow({ projectId }: { projectId: string }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const latestLesson = lessons.items?.[0];
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   if (!hasJournal || !latestLesson) return null;
   return (
     <>
@@ -36,7 +31,7 @@ export function LessonsRow({ projectId }: { projectId: string }): ReactNode {
           icon={CATEGORY_STYLES.lesson.icon}
           title="Past lessons"
           subtitle={latestLesson.title || getFirstLine(latestLesson.body)}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
         />
       </RowGroup>
       {isOpen && (

@@ -10,13 +10,14 @@ interface FieldButtonProps {
   label: string;
   /** Undefined when the field is empty. */
   valueText: string | undefined;
+  isMonospace?: boolean;
   icon: IconSource;
   onPress(): void;
   trailing?: ReactNode;
 }
 
 /** A form control that shows its value and opens a picker. */
-export function FieldButton({ label, valueText, icon, onPress, trailing }: FieldButtonProps): ReactNode {
+export function FieldButton({ label, valueText, isMonospace, icon, onPress, trailing }: FieldButtonProps): ReactNode {
   const colors = useColors();
 
   function openPicker(): void {
@@ -27,7 +28,7 @@ export function FieldButton({ label, valueText, icon, onPress, trailing }: Field
   return (
     <View style={[styles.frame, { backgroundColor: colors.surface, borderColor: colors.separator }]}>
       <Touchable label={`${label}, ${valueText ?? 'None'}`} onPress={openPicker} style={styles.button}>
-        <AppText color={valueText ? 'text' : 'textSecondary'} numberOfLines={2}>
+        <AppText color={valueText ? 'text' : 'textSecondary'} isMonospace={isMonospace} numberOfLines={2}>
           {valueText ?? 'None'}
         </AppText>
         <Icon source={icon} size={18} />

@@ -24,6 +24,7 @@ export function PickerField<Values extends FieldValues>({
 }: PickerFieldProps<Values>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
+  const selectedOption = options.find((option) => option.value === field.value);
 
   function selectValue(value: string | null): void {
     if (value === field.value) return;
@@ -35,7 +36,8 @@ export function PickerField<Values extends FieldValues>({
     <FieldFrame label={label} errorMessage={fieldState.error?.message}>
       <FieldButton
         label={label}
-        valueText={options.find((option) => option.value === field.value)?.label}
+        valueText={selectedOption?.label}
+        isMonospace={selectedOption?.isMonospace}
         icon={ChevronsUpDown}
         onPress={() => setIsOpen(true)}
       />
