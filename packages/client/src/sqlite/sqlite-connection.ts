@@ -52,9 +52,20 @@ export class SqliteConnection implements SqlExecutor {
   /** `runStatements` must use `transaction`. Awaiting this connection inside it would deadlock. */
   runTransaction<Result>(runStatements: (transaction: SqlTransaction) => Promise<Result>): Promise<Result> {
     const commitListeners: (() => void)[] = [];
+    const statementMutex = new Mutex();
+    let hasEnded = false;
+
+    // With `Promise.all`, a command's statements overlap, and one branch goes on after the other has failed.
+    function runStatement<Output>(execute: () => Promise<Output>): Promise<Output> {
+      return statementMutex.runExclusive(() => {
+        if (hasEnded) throw new Error('the transaction has ended');
+        return execute();
+      });
+    }
+
     const transaction: SqlTransaction = {
-      executeSql: (query) => this.executeUnlocked(query),
-      executeScript: (script) => this.reportFailure(this.database.executeScript(script)),
+      executeSql: (query) => runStatement(() => this.executeUnlocked(query)),
+      executeScript: (script) => runStatement(() => this.reportFailure(this.database.executeScript(script))),
       addCommitListener: (listener) => commitListeners.push(listener),
     };
 
@@ -66,10 +77,12 @@ export class SqliteConnection implements SqlExecutor {
         for (const query of deferredWrites) await transaction.executeSql(query);
         result = await runStatements(transaction);
         await transaction.executeScript('COMMIT');
+        hasEnded = true;
         this.deferredWrites.splice(0, deferredWrites.length);
       } catch (error) {
+        hasEnded = true;
         // After some errors, such as a full disk, SQLite has rolled back already and refuses a second ROLLBACK.
-        await this.database.executeScript('ROLLBACK').catch(() => {});
+        await statementMutex.runExclusive(() => this.database.executeScript('ROLLBACK')).catch(() => {});
         throw error;
       }
       for (const listener of commitListeners) listener();
@@ -129,6 +142,8 @@ export async function openSqliteConnection(
     await database.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA temp_store = MEMORY');
     // In pages. Most commits rewrite the same index pages, which a checkpoint copies to the database only once.
     await database.executeScript('PRAGMA wal_autocheckpoint = 4000');
+    // In bytes. The log otherwise keeps the size of the largest transaction until `close`, which a phone never calls on exit.
+    await database.executeScript('PRAGMA journal_size_limit = 32000000');
     // Overwrites freed space, where every earlier version of a purged text would otherwise remain.
     await database.executeScript('PRAGMA secure_delete = ON');
     await database.executeScript(`PRAGMA cache_size = -${await computeCacheSizeKib(connection)}`);
