@@ -2,15 +2,17 @@ import { rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
-import { type SqliteDatabase, type SqliteDriver, type SqlValue, StatementCache } from '../src/index.ts';
+import { type SqliteDatabase, type SqliteDriver, StatementCache } from '../src/index.ts';
 
 function wrapDatabase(database: DatabaseSync, closeDatabase: () => void): SqliteDatabase {
-  const cache = new StatementCache((text) => database.prepare(text));
+  const cache = new StatementCache({
+    prepareStatement: (text: string) => database.prepare(text),
+    // node:sqlite returns rows without a prototype, and under Jest from another realm. expo-sqlite does neither.
+    readRows: (statement, parameters) => Array.from(statement.all(...parameters), (row) => ({ ...row })),
+  });
   return {
     executeScript: async (script) => database.exec(script),
-    // node:sqlite returns rows without a prototype, and under Jest from another realm. expo-sqlite does neither.
-    executeStatement: async <Row>(statement: string, parameters: SqlValue[]) =>
-      Array.from((await cache.getStatement(statement)).all(...parameters), (row) => ({ ...row }) as Row),
+    executeStatement: (text, parameters) => cache.executeStatement(text, parameters),
     close: async () => closeDatabase(),
   };
 }

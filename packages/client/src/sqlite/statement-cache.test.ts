@@ -3,19 +3,61 @@ import { test } from 'node:test';
 
 import { StatementCache } from './statement-cache.ts';
 
-test('a repeated text gets the same statement', async () => {
-  const cache = new StatementCache((text) => ({ text }));
+function createCache(readRows = () => []) {
+  const preparedTexts = [];
+  const finalizedTexts = [];
+  const cache = new StatementCache({
+    prepareStatement(text) {
+      preparedTexts.push(text);
+      return { text };
+    },
+    readRows,
+    finalizeStatement: async ({ text }) => finalizedTexts.push(text),
+  });
+  return { cache, preparedTexts, finalizedTexts };
+}
 
-  assert.equal(await cache.getStatement('SELECT 1'), await cache.getStatement('SELECT 1'));
+test('a repeated text is prepared once', async () => {
+  const { cache, preparedTexts } = createCache();
+
+  await cache.executeStatement('SELECT ?', [1]);
+  await cache.executeStatement('SELECT ?', [2]);
+
+  assert.deepEqual(preparedTexts, ['SELECT ?']);
 });
 
 test('the 101st statement finalizes the least recently used one', async () => {
-  const finalizedTexts = [];
-  const cache = new StatementCache(String, (text) => finalizedTexts.push(text));
-  for (let number = 1; number <= 100; number++) await cache.getStatement(`SELECT ${number}`);
-  await cache.getStatement('SELECT 1');
+  const { cache, finalizedTexts } = createCache();
+  for (let number = 1; number <= 100; number++) await cache.executeStatement(`SELECT ${number}`, []);
+  await cache.executeStatement('SELECT 1', []);
 
-  await cache.getStatement('SELECT 101');
+  await cache.executeStatement('SELECT 101', []);
 
   assert.deepEqual(finalizedTexts, ['SELECT 2']);
+});
+
+test('a statement with a large parameter is finalized after its run', async () => {
+  const { cache, finalizedTexts } = createCache();
+
+  await cache.executeStatement('SELECT ?', ['x'.repeat(250_001)]);
+
+  assert.deepEqual(finalizedTexts, ['SELECT ?']);
+});
+
+test('a finalized statement is prepared again', async () => {
+  const { cache, preparedTexts } = createCache();
+  await cache.executeStatement('SELECT ?', [1]);
+  await cache.executeStatement('SELECT ?', ['x'.repeat(250_001)]);
+
+  await cache.executeStatement('SELECT ?', [1]);
+
+  assert.deepEqual(preparedTexts, ['SELECT ?', 'SELECT ?']);
+});
+
+test('a statement that fails is finalized', async () => {
+  const { cache, finalizedTexts } = createCache(() => Promise.reject(new Error('out of memory')));
+
+  await assert.rejects(cache.executeStatement('SELECT 1', []), /out of memory/);
+
+  assert.deepEqual(finalizedTexts, ['SELECT 1']);
 });
