@@ -18,7 +18,7 @@ import {
   type SqliteStorageOptions,
 } from '../sqlite/sqlite-rx-storage.ts';
 import { MIGRATIONS } from './database-schema.ts';
-import { erasePurgedText } from './purged-text.ts';
+import { erasePurgedText, resumeWalTruncation } from './purged-text.ts';
 import { isSameSyncedDocument, RECORD_DOCUMENT_SCHEMA, type RecordDocument } from './record-document.ts';
 import { RecordStore } from './record-store.ts';
 import { buildViewsScript } from './record-views.ts';
@@ -82,6 +82,7 @@ export async function openRecordStore(
   const connection = await openSqliteConnection(sqlite, fileName, MIGRATIONS);
   let store: RecordStore | undefined;
   try {
+    await resumeWalTruncation(connection);
     await connection.runTransaction((transaction) => transaction.executeScript(buildViewsScript()));
     const serverClock = await loadServerClock(connection, clock);
     const collection = await openRecordCollection(connection);

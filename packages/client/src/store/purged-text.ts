@@ -1,7 +1,25 @@
 import type { AnyRecord } from '@tracker/domain';
 import sql from 'sql-template-tag';
 
-import { type SqlExecutor, type SqliteConnection, type SqlTransaction } from '../sqlite/sqlite-connection.ts';
+import { getLocalValue, setLocalValue } from '../sqlite/local-values.ts';
+import type { SqlExecutor, SqliteConnection, SqlTransaction } from '../sqlite/sqlite-connection.ts';
+
+const WAL_TRUNCATION_KEY = 'isWalTruncationPending';
+
+/** The write-ahead log holds earlier versions of each page. */
+async function truncateWal(connection: SqliteConnection): Promise<void> {
+  try {
+    await connection.executeSql(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+    await connection.deferWrite(sql`DELETE FROM local_values WHERE key = ${WAL_TRUNCATION_KEY}`);
+  } catch {
+    // The key remains, so `resumeWalTruncation` tries again.
+  }
+}
+
+/** Erases the purged text that a kill or a storage error left in the write-ahead log. */
+export async function resumeWalTruncation(connection: SqliteConnection): Promise<void> {
+  if (await getLocalValue(connection, WAL_TRUNCATION_KEY)) await truncateWal(connection);
+}
 
 /** A draft's key ends in the id of its record, or of the parent that it is written under. */
 export async function removePurgedDrafts(executor: SqlExecutor): Promise<void> {
@@ -19,6 +37,6 @@ export async function erasePurgedText(
   if (!records.some((record) => record.purgedAt)) return;
 
   await removePurgedDrafts(transaction);
-  // The write-ahead log holds earlier versions of each page. After a failure they stay until SQLite reuses the log.
-  transaction.addCommitListener(() => void connection.executeSql(sql`PRAGMA wal_checkpoint(TRUNCATE)`).catch(() => {}));
+  await setLocalValue(transaction, WAL_TRUNCATION_KEY, true);
+  transaction.addCommitListener(() => void truncateWal(connection));
 }
