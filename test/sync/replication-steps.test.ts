@@ -14,8 +14,8 @@ after(() => server.close());
 ignoreInjectedRejections();
 
 const RECORD_WRITE = /INSERT INTO "records"/;
-const METADATA_WRITE = /INSERT INTO "rx-replication-meta/;
-const METADATA_READ = /SELECT id, document FROM "rx-replication-meta/;
+const CHECKPOINT_WRITE = /INSERT INTO "rx-replication-meta/;
+const CHECKPOINT_READ = /SELECT id, document FROM "rx-replication-meta/;
 
 function insertProjects({ store }, projectCount) {
   return store.runTransaction((transaction) => {
@@ -98,9 +98,9 @@ test('a record that is edited while a pull brings its remote change gets both ch
   });
 });
 
-test('a pulled record still updates after a kill before its metadata was written', async () => {
+test('a pulled record still updates after a kill before its checkpoint was written', async () => {
   const { deviceA, deviceB, project } = await createUnpulledProject();
-  deviceB.sqlite.beforeStatement = (statement) => (deviceB.sqlite.isKilled ||= METADATA_WRITE.test(statement));
+  deviceB.sqlite.beforeStatement = (statement) => (deviceB.sqlite.isKilled ||= CHECKPOINT_WRITE.test(statement));
   await syncDevices(deviceB);
   deviceB.sqlite.beforeStatement = () => {};
   await deviceB.restart();
@@ -111,9 +111,9 @@ test('a pulled record still updates after a kill before its metadata was written
   assert.equal((await deviceB.store.getRecord('projects', project.id)).name, 'Renamed');
 });
 
-test('a pulled record still updates after its metadata could not be written', async () => {
+test('a pulled record still updates after its checkpoint could not be written', async () => {
   const { deviceA, deviceB, project } = await createUnpulledProject();
-  deviceB.sqlite.failOnce(METADATA_WRITE);
+  deviceB.sqlite.failOnce(CHECKPOINT_WRITE);
   await syncDevices(deviceB);
 
   await updateProject(deviceA.store, project.id, { name: 'Renamed' });
@@ -139,9 +139,9 @@ test('a device pulls after it has pushed a local write', async (context) => {
 });
 
 for (const [name, pattern] of Object.entries({
-  'a checkpoint read': METADATA_READ,
+  'a checkpoint read': CHECKPOINT_READ,
   'a page write': RECORD_WRITE,
-  'a metadata write': METADATA_WRITE,
+  'a checkpoint write': CHECKPOINT_WRITE,
 })) {
   test(`a storage error in ${name} fails that sync only`, async () => {
     const { deviceB, project } = await createUnpulledProject();
@@ -158,7 +158,7 @@ for (const [name, pattern] of Object.entries({
 test('a device can sign out after a checkpoint could not be read', async () => {
   const device = await signInDevice(server, createEmail());
   await syncDevices(device);
-  device.sqlite.failOnce(METADATA_READ);
+  device.sqlite.failOnce(CHECKPOINT_READ);
   await syncDevices(device);
 
   await assert.doesNotReject(device.sessionManager.signOut({ eraseData: true }));

@@ -26,7 +26,10 @@ export const RECORD_DOCUMENT_SCHEMA: RxJsonSchema<RecordDocument> = {
   required: ['id', 'record', 'syncState'],
 };
 
-/** RxDB lets a pull overwrite a document that equals its metadata, and pushes one that does not. Only a synced one does. */
+/**
+ * RxDB lets a pull overwrite a document that equals its metadata, and offers any other for push. An unsynced document
+ * therefore equals nothing, not even itself.
+ */
 export function isSameSyncedDocument(left: RecordDocument, right: RecordDocument): boolean {
   return left.syncState === 'synced' && right.syncState === 'synced' && isEqual(left.record, right.record);
 }

@@ -56,7 +56,7 @@ export class Replication {
       push: {
         batchSize: DEFAULT_BATCH_SIZE,
         handler: (rows) => this.runHandler(() => this.pushRows(rows)),
-        // Lets RxDB finish storing a pulled page before the push checkpoint passes its records.
+        // Writes of the same tick go out in one push.
         waitBeforePersist: () => new Promise((resolve) => setTimeout(resolve, 0)),
       },
     });
