@@ -96,8 +96,9 @@ test('a restore includes an issue that another device added offline, with its fi
   const { id: projectId } = await insertRecord(deviceA.store, 'projects');
   await syncDevices(deviceA, deviceB);
   await disconnectDevices(deviceB);
-  const issue = await insertIssue(deviceB.store, { projectId });
-  await addTextAttachment(deviceB.store, deviceB.services.fileStore, issue.id, { fileName: 'a.log', text: 'a' });
+  const { id: issueId } = await insertIssue(deviceB.store, { projectId });
+  await addTextAttachment(deviceB.store, deviceB.services.fileStore, issueId, { fileName: 'a.log', text: 'a' });
+  const issue = await deviceB.store.getRecord('issues', issueId);
   await deleteRecord(deviceA.store, 'projects', projectId);
   await syncDevices(deviceA, deviceB);
 

@@ -1,5 +1,6 @@
 import type { Attachment, Issue } from '@tracker/domain';
 
+import { touchIssue } from '../issues/touch-issue.ts';
 import type { RecordStore } from '../store/record-store.ts';
 import type { RecordTransaction } from '../store/record-transaction.ts';
 import { AttachmentError } from './attachment-error.ts';
@@ -47,6 +48,7 @@ export async function saveAttachment(
     return await store.runTransaction(async (transaction) => {
       const { id: issueId } = await resolveIssue(transaction);
       await assertAttachmentCapacity(transaction, issueId, sizeBytes);
+      await touchIssue(transaction, issueId);
       return transaction.insertRecord('attachments', { ...fields, issueId });
     });
   } catch (error) {

@@ -3,9 +3,10 @@ import { beforeEach, test } from 'node:test';
 
 import { editRecord, findTextConflict, mergeRecords } from '@tracker/domain';
 
-import { insertIssue, insertRecord } from '../../test/index.ts';
+import { insertIssue, insertRecord, MemoryFileStore } from '../../test/index.ts';
 import { createTestStore } from '../../test/test-store.ts';
 import {
+  addTextAttachment,
   createIssueNote,
   deleteAttachment,
   deleteIssueNote,
@@ -39,6 +40,8 @@ for (const [action, runCommand] of Object.entries({
     await restoreRecords(store, [await insertChild('issue_notes', { id, deleted: true, deletionRootId: id })]);
   },
   "editing a stage change's note": async () => setStageChangeNote(store, await insertChild('stage_changes'), 'Why'),
+  'adding an attachment': () =>
+    addTextAttachment(store, new MemoryFileStore(), issue.id, { fileName: 'a.log', text: 'a' }),
   'deleting an attachment': async () => deleteAttachment(store, await insertChild('attachments')),
 })) {
   test(`${action} advances only the issue's updatedAt`, async () => {

@@ -1,4 +1,4 @@
-import type { AttachmentListItem } from '@tracker/client';
+import { type AttachmentListItem, deleteAttachment } from '@tracker/client';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,7 +15,7 @@ const REMOTE_FILE_TEXT = 'Stored on another device';
 export function AttachmentRow({ attachment }: { attachment: AttachmentListItem }): ReactNode {
   const { id, fileName, mimeType, sizeBytes, fileUri } = attachment;
   const { viewFile, showAlert } = useServices();
-  const getDeletion = useRecordDeletion('attachments');
+  const getDeletion = useRecordDeletion('attachments', deleteAttachment);
   const subtitle = joinDetails(formatFileSize(sizeBytes), fileUri === null && REMOTE_FILE_TEXT);
 
   function showNotice(title: string, message: string): void {

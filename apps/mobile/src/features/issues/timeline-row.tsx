@@ -1,4 +1,4 @@
-import { setStageChangeNote, type TimelineEntry, updateIssueNote } from '@tracker/client';
+import { deleteIssueNote, setStageChangeNote, type TimelineEntry, updateIssueNote } from '@tracker/client';
 import type { IssueNote, StageChange } from '@tracker/domain';
 import isEqual from 'fast-deep-equal';
 import Hash from 'lucide-react-native/icons/hash';
@@ -33,7 +33,7 @@ function NoteRow({ note, projectId }: { note: IssueNote; projectId: string }): R
   const store = useStore();
   const navigation = useAppNavigation();
   const { clock } = useServices();
-  const getDeletion = useRecordDeletion('issue_notes');
+  const getDeletion = useRecordDeletion('issue_notes', deleteIssueNote);
   return (
     <>
       <ListRow

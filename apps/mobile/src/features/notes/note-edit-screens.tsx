@@ -1,4 +1,10 @@
-import { createIssueNote, type DraftTarget, setStageChangeNote, updateIssueNote } from '@tracker/client';
+import {
+  createIssueNote,
+  deleteIssueNote,
+  type DraftTarget,
+  setStageChangeNote,
+  updateIssueNote,
+} from '@tracker/client';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import * as z from 'zod';
@@ -65,7 +71,7 @@ function NoteForm({
 export function NoteEditScreen({ route }: ScreenProps<'NoteEdit'>): ReactNode {
   const { issueId, noteId } = route.params;
   const store = useStore();
-  const getDeletion = useRecordDeletion('issue_notes');
+  const getDeletion = useRecordDeletion('issue_notes', deleteIssueNote);
   return (
     <EditorLoader
       type="issue_notes"
