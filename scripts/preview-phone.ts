@@ -18,11 +18,16 @@ export async function runOnSignedOutPhone(
 ): Promise<void> {
   const preview = await servePreview();
   const server = await startTestServer({ config: { corsOrigins: [preview.url] } });
-  const browser = await chromium.launch(getLaunchOptions());
+  // A temporary profile on disk. In Playwright's default incognito context, SQLite writes take nine times as long.
+  const browser = await chromium.launchPersistentContext('', {
+    ...getLaunchOptions(),
+    ...PHONE_CONTEXT_OPTIONS,
+    deviceScaleFactor: 2,
+  });
   try {
     const email = createEmail();
     await seedAccount(server, email, insertRecords);
-    const phone = new PhonePage(await browser.newPage({ ...PHONE_CONTEXT_OPTIONS, deviceScaleFactor: 2 }));
+    const phone = new PhonePage(await browser.newPage());
     await phone.page.goto(`${preview.url}/?server=${server.url}`);
     await runSteps(phone, { email, codesByEmail: server.codesByEmail });
   } finally {
