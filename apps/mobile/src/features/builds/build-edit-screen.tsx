@@ -18,7 +18,7 @@ import { FormScreen } from '../../ui/form/form-screen.tsx';
 import { TextField } from '../../ui/form/text-field.tsx';
 import { useEditorForm } from '../../ui/form/use-editor-form.ts';
 import { LoadingState } from '../../ui/status-views.tsx';
-import { useUndoableDeletion } from '../recently-deleted/use-undoable-deletion.ts';
+import { useUndoToast } from '../recently-deleted/use-undoable-deletion.ts';
 import { EditorLoader } from '../records/editor-loader.tsx';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
@@ -36,7 +36,7 @@ interface BuildFormProps extends BuildScope {
 function BuildForm({ projectId, versionId, build, initialDeployments, choices }: BuildFormProps): ReactNode {
   const store = useStore();
   const getDeletion = useRecordDeletion('builds');
-  const runUndoableDeletion = useUndoableDeletion('deployments');
+  const showUndoToast = useUndoToast('deployments');
   const hasEnvironments = useFeature('environments');
   const builtAt = new Date(store.clock.getTime()).toISOString();
   const form = useEditorForm(buildFormSchema, {
@@ -52,9 +52,7 @@ function BuildForm({ projectId, versionId, build, initialDeployments, choices }:
 
     const deploymentChanges = diffDeployments(initialDeployments, editedDeployments);
     const updatedBuild = await updateBuild(store, build.id, changes, deploymentChanges);
-    // Only offers Undo. An error inside it would appear in an alert, and not beside its field.
-    if (deploymentChanges.removedIds.length > 0)
-      await runUndoableDeletion(deploymentChanges.removedIds, async () => {});
+    if (deploymentChanges.removedIds.length > 0) showUndoToast(deploymentChanges.removedIds);
     return updatedBuild;
   }
 

@@ -28,16 +28,11 @@ export function useRecordRestorer(): (rootIds: string[]) => Promise<boolean> {
   };
 }
 
-type UndoableDeletion = (rootIds: string[], runCommand: () => Promise<void>) => Promise<boolean>;
-
-/** Returns a function that runs a delete command, then offers Undo. It resolves with whether it deleted. */
-export function useUndoableDeletion(type: RecordType): UndoableDeletion {
-  const runWrite = useWriteRunner();
+/** Returns a function that offers Undo for records that were just deleted. */
+export function useUndoToast(type: RecordType): (rootIds: string[]) => void {
   const restoreRoots = useRecordRestorer();
 
-  return async (rootIds, runCommand) => {
-    if (!(await runWrite(() => runWithProgressToast('Deleting…', runCommand)))) return false;
-
+  return (rootIds) => {
     const subject =
       rootIds.length === 1 ? getRecordTypeLabel({ type }) : formatRecordCounts({ [type]: rootIds.length });
     showActionToast(`${subject} deleted`, {
@@ -46,6 +41,19 @@ export function useUndoableDeletion(type: RecordType): UndoableDeletion {
       onPress: () => restoreRoots(rootIds),
       durationMs: UNDO_DURATION_MS,
     });
-    return true;
+  };
+}
+
+type UndoableDeletion = (rootIds: string[], runCommand: () => Promise<void>) => Promise<boolean>;
+
+/** Returns a function that runs a delete command, then offers Undo. It resolves with whether it deleted. */
+export function useUndoableDeletion(type: RecordType): UndoableDeletion {
+  const runWrite = useWriteRunner();
+  const showUndoToast = useUndoToast(type);
+
+  return async (rootIds, runCommand) => {
+    const isDeleted = await runWrite(() => runWithProgressToast('Deleting…', runCommand));
+    if (isDeleted) showUndoToast(rootIds);
+    return isDeleted;
   };
 }
