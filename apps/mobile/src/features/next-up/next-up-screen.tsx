@@ -13,12 +13,12 @@ import { formatCalendarDate } from '../../ui/format.ts';
 import { ListScreen } from '../../ui/list-screen.tsx';
 import { ScreenHeader } from '../../ui/screen-header.tsx';
 import { Section } from '../../ui/section.tsx';
-import { useServices } from '../../ui/services-context.ts';
 import { EmptyState } from '../../ui/status-views.tsx';
+import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { IssueRow } from '../issues/issue-row.tsx';
 
 function TargetDateHeading({ targetDate }: { targetDate: string | null }): ReactNode {
-  const currentTime = useServices().clock.getTime();
+  const currentTime = useCurrentTime();
   if (targetDate === null) return <Section title="No target date" />;
   return (
     <Section

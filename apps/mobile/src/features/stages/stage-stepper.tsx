@@ -9,9 +9,9 @@ import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
-import { useServices } from '../../ui/services-context.ts';
 import { type ColorName, getTint, TOUCH_TARGET_SIZE, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { RESOLUTION_LABELS } from '../issues/issue-styles.ts';
 import { STAGE_STYLES, useStageNames } from './stage-styles.ts';
 import { useStageActions } from './use-stage-actions.ts';
@@ -45,7 +45,7 @@ function Step({ stage, currentStage, onPress }: { stage: Stage; currentStage: St
 
 export function StageStepper({ issue, stageEnteredAt }: { issue: Issue; stageEnteredAt: string }): ReactNode {
   const colors = useColors();
-  const { clock } = useServices();
+  const currentTime = useCurrentTime();
   const getStageName = useStageNames();
   const { moveToStage, reopenIssue } = useStageActions(issue);
   const settings = useSettings();
@@ -68,7 +68,7 @@ export function StageStepper({ issue, stageEnteredAt }: { issue: Issue; stageEnt
           <AppText variant="caption" color="textSecondary">
             {issue.resolution
               ? RESOLUTION_LABELS[issue.resolution]
-              : `for ${formatDistance(stageEnteredAt, clock.getTime())}`}
+              : `for ${formatDistance(stageEnteredAt, currentTime)}`}
           </AppText>
         </View>
         <View style={styles.buttons}>

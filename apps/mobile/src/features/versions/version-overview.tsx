@@ -8,7 +8,7 @@ import { AppText } from '../../ui/app-text.tsx';
 import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { Chip } from '../../ui/chip.tsx';
-import { useServices } from '../../ui/services-context.ts';
+import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { LessonsRow } from '../journal/lessons-row.tsx';
 import { ReleaseNotesSection } from '../release-notes/release-notes-section.tsx';
 import { NotificationsSection } from '../reporters/notification-lists.tsx';
@@ -20,7 +20,7 @@ import { VERSION_STATUS_STYLES } from './version-status.ts';
 /** The part of Version Detail above the to-do list. */
 export function VersionOverview({ version, stageCounts }: VersionSummary): ReactNode {
   const navigation = useAppNavigation();
-  const { clock } = useServices();
+  const currentTime = useCurrentTime();
   const { id: versionId, projectId } = version;
 
   function openReleaseFlow(): void {
@@ -42,7 +42,7 @@ export function VersionOverview({ version, stageCounts }: VersionSummary): React
             {formatProgress(stageCounts)}
           </AppText>
           <AppText variant="caption" color="textSecondary" style={styles.dates}>
-            {formatVersionDates(version, clock.getTime()).join('\n')}
+            {formatVersionDates(version, currentTime).join('\n')}
           </AppText>
         </View>
         <ProgressBar stageCounts={stageCounts} />

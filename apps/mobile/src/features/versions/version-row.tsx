@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../navigation/route-types.ts';
 import { Chip } from '../../ui/chip.tsx';
 import { formatCalendarDate, joinDetails } from '../../ui/format.ts';
 import { ListRow } from '../../ui/list-row.tsx';
-import { useServices } from '../../ui/services-context.ts';
+import { useCurrentTime } from '../../ui/use-current-time.ts';
 import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { formatProgress } from './progress-bar.tsx';
 import { VERSION_STATUS_STYLES } from './version-status.ts';
@@ -24,7 +24,7 @@ export function formatVersionDates(version: Version, currentTime: number): strin
 
 export function VersionRow({ version, stageCounts }: VersionSummary): ReactNode {
   const navigation = useAppNavigation();
-  const { clock } = useServices();
+  const currentTime = useCurrentTime();
   const getDeletion = useRecordDeletion('versions');
   const { id: versionId, projectId } = version;
 
@@ -33,7 +33,7 @@ export function VersionRow({ version, stageCounts }: VersionSummary): ReactNode 
       title={version.label}
       isMonospace
       subtitle={joinDetails(
-        formatVersionDates(version, clock.getTime())[0],
+        formatVersionDates(version, currentTime)[0],
         isUnreleased(version) && formatProgress(stageCounts),
       )}
       trailing={<Chip {...VERSION_STATUS_STYLES[version.status]} />}
