@@ -2,6 +2,7 @@ import type { SqliteDatabase, SqliteDriver } from '@tracker/client';
 
 export function trackOpenDatabases(driver: SqliteDriver) {
   const openDatabases = new Set<SqliteDatabase>();
+  let unblocked: Promise<void> | undefined;
 
   async function closeDatabase(database: SqliteDatabase) {
     if (openDatabases.delete(database)) await database.close();
@@ -12,7 +13,20 @@ export function trackOpenDatabases(driver: SqliteDriver) {
     async openDatabase(fileName: string) {
       const database = await driver.openDatabase(fileName);
       openDatabases.add(database);
-      return { ...database, close: () => closeDatabase(database) };
+      return {
+        ...database,
+        async executeStatement(text, parameters) {
+          await unblocked;
+          return database.executeStatement(text, parameters);
+        },
+        close: () => closeDatabase(database),
+      } satisfies SqliteDatabase;
+    },
+    /** Statements wait until `runActions` ends, as they do behind a long transaction. */
+    async runWhileBlocked(runActions: () => Promise<void>) {
+      const { promise, resolve } = Promise.withResolvers<void>();
+      unblocked = promise;
+      await runActions().finally(resolve);
     },
     /** Afterwards the app can write nothing more, as in a killed process. */
     closeDatabases: () => Promise.all([...openDatabases].map(closeDatabase)),

@@ -16,22 +16,23 @@ import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 import { DuplicateLinks } from './duplicate-links.tsx';
 import { IssueHeading } from './issue-heading.tsx';
 
-const DescriptionCard = memo(function DescriptionCard({
-  id,
-  projectId,
-  description,
-}: Pick<Issue, 'id' | 'projectId' | 'description'>): ReactNode {
-  const store = useStore();
-  return (
-    <Card>
-      <Markdown
-        source={description}
-        projectId={projectId}
-        onChange={(text) => updateIssue(store, id, { description: text })}
-      />
-    </Card>
-  );
-});
+const DescriptionCard = memo(
+  function DescriptionCard({ issue }: { issue: Issue }): ReactNode {
+    const store = useStore();
+    return (
+      <Card>
+        <Markdown
+          source={issue.description}
+          projectId={issue.projectId}
+          editBase={issue}
+          onChange={(description) => updateIssue(store, issue.id, { description })}
+        />
+      </Card>
+    );
+  },
+  // A change of stage must not render a long description again.
+  (previous, next) => previous.issue.id === next.issue.id && previous.issue.description === next.issue.description,
+);
 
 /** The part of Issue Detail above the history. */
 export const IssueOverview = memo(function IssueOverview(detail: IssueDetail): ReactNode {
@@ -47,9 +48,7 @@ export const IssueOverview = memo(function IssueOverview(detail: IssueDetail): R
       <StageStepper issue={issue} stageEnteredAt={stageEnteredAt} />
       <DuplicateLinks issue={issue} original={original} />
       <TextConflictNotice recordId={issue.id} />
-      {issue.description !== '' && (
-        <DescriptionCard id={issue.id} projectId={issue.projectId} description={issue.description} />
-      )}
+      {issue.description !== '' && <DescriptionCard issue={issue} />}
       {reporter && <IssueReporterCard issueId={issue.id} reporter={reporter} subject={emailSubject} />}
       <FixAvailability issue={issue} />
       {hasAttachments && <AttachmentsSection issueId={issue.id} />}

@@ -19,12 +19,15 @@ import { useRecordDeletion } from '../records/use-record-deletion.ts';
 import { STAGE_STYLES, useStageNames } from '../stages/stage-styles.ts';
 import { TextConflictNotice } from '../sync/text-conflict-notice.tsx';
 
-function EntryText({ recordId, ...markdownProps }: { recordId: string } & ComponentProps<typeof Markdown>): ReactNode {
+function EntryText({
+  record,
+  ...markdownProps
+}: { record: IssueNote | StageChange } & ComponentProps<typeof Markdown>): ReactNode {
   return (
     // Keyed, because FlashList recycles the cell for other entries, which must not start expanded.
-    <View key={recordId} style={styles.text}>
-      <TextConflictNotice recordId={recordId} />
-      <Markdown {...markdownProps} />
+    <View key={record.id} style={styles.text}>
+      <TextConflictNotice recordId={record.id} />
+      <Markdown {...markdownProps} editBase={record} />
     </View>
   );
 }
@@ -44,7 +47,7 @@ function NoteRow({ note, projectId }: { note: IssueNote; projectId: string }): R
         actions={[getDeletion(note.id, getRecordTitle(note)).action]}
       />
       <EntryText
-        recordId={note.id}
+        record={note}
         source={note.body}
         projectId={projectId}
         onChange={(body) => updateIssueNote(store, note.id, body)}
@@ -74,7 +77,7 @@ function StageChangeRow({ stageChange, projectId }: { stageChange: StageChange; 
       />
       {note !== null && (
         <EntryText
-          recordId={id}
+          record={stageChange}
           source={note}
           projectId={projectId}
           onChange={(text) => setStageChangeNote(store, id, text)}

@@ -1,5 +1,12 @@
 import { findIssueId } from '@tracker/client';
-import { getCompleteCode, getLeadingPages, type MarkdownSpan, parseMarkdown, toggleCheckbox } from '@tracker/domain';
+import {
+  type AnyRecord,
+  getCompleteCode,
+  getLeadingPages,
+  type MarkdownSpan,
+  parseMarkdown,
+  toggleCheckbox,
+} from '@tracker/domain';
 import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { toast } from 'sonner-native';
@@ -21,6 +28,8 @@ interface MarkdownProps {
   projectId: string;
   /** Saves `source` with one checkbox toggled. A rejection is shown to the user. Without it checklists are read-only. */
   onChange?(source: string): Promise<unknown>;
+  /** The record that `source` was read from. If `onChange` replaces a newer synced text, that becomes a conflict. */
+  editBase?: AnyRecord;
 }
 
 /**
@@ -31,17 +40,25 @@ interface MarkdownProps {
  *   <Markdown
  *     source={version.notes}
  *     projectId={version.projectId}
+ *     editBase={version}
  *     onChange={(notes) => updateVersion(store, version.id, { notes })}
  *   />
  * </Card>
  */
-export function Markdown({ source: savedSource, projectId, onChange }: MarkdownProps): ReactNode {
+export function Markdown({ source: savedSource, projectId, onChange, editBase }: MarkdownProps): ReactNode {
   const store = useStore();
   const navigation = useAppNavigation();
   const { clipboard, openUrl, playHaptic } = useServices();
   const runWrite = useWriteRunner();
+
+  async function saveSource(text: string): Promise<void> {
+    // Registered only during the write: a hidden screen's outdated record must not be the base of an editor's save.
+    const unregisterEditBase = editBase && store.registerEditBase(editBase);
+    await onChange?.(text).finally(unregisterEditBase);
+  }
+
   // A second checkbox can be tapped before the first one is saved.
-  const [source, changeSource] = useOptimisticValue(savedSource, (text) => runWrite(async () => onChange?.(text)));
+  const [source, changeSource] = useOptimisticValue(savedSource, (text) => runWrite(() => saveSource(text)));
   const [pageCount, setPageCount] = useState(1);
   const visibleSource = useMemo(() => getLeadingPages(source, pageCount), [source, pageCount]);
   const blocks = useMemo(() => parseMarkdown(visibleSource), [visibleSource]);

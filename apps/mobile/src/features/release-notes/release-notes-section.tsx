@@ -53,6 +53,7 @@ export function ReleaseNotesSection({ version }: { version: Version }): ReactNod
         <Markdown
           source={version.notes}
           projectId={version.projectId}
+          editBase={version}
           onChange={(notes) => updateVersion(store, version.id, { notes })}
         />
       </Card>
