@@ -16,7 +16,7 @@ afterEach(() => {
 function startQuery() {
   const query$ = new Subject<string>();
   const results: string[] = [];
-  const subscription = batchResults(query$).subscribe((result) => results.push(result));
+  const subscription = batchResults(query$).subscribe({ next: (result) => results.push(result), error: () => {} });
   subscriptions.add(subscription);
   return { query$, results, subscription };
 }
@@ -40,6 +40,7 @@ test('a result is held while another query is loading', () => {
 
 test.each<[string, (otherQuery: ReturnType<typeof startQuery>) => void]>([
   ['has a result', ({ query$ }) => query$.next('builds')],
+  ['fails', ({ query$ }) => query$.error(new Error('disk I/O error'))],
   ['is unsubscribed', ({ subscription }) => subscription.unsubscribe()],
   ['takes 100 ms', () => jest.advanceTimersByTime(100)],
 ])('a held result is emitted when the other query %s', (_, endWait) => {

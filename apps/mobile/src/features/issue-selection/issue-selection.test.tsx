@@ -88,3 +88,9 @@ test('changing the filter clears the selection', async () => {
 
   expect(await findButton('Delete selected issues')).toBeDisabled();
 });
+
+test('"Done" restores the header of the list', async () => {
+  await pressButton('Done');
+
+  expect(await findButton('Sort issues')).toBeOnTheScreen();
+});
