@@ -74,9 +74,9 @@ test('a restart pulls from the checkpoint of the last complete sync', async () =
 test('a pulled record is never stored ahead of its watermark', async () => {
   const server = new FakeServer();
   const headers = {};
-  const fetch = async (url, init) => new Response(await (await server.fetch(url, init)).text(), { headers });
+  const fetchWithHeaders = async (url, init) => new Response(await (await server.fetch(url, init)).text(), { headers });
   const { store, syncEngine } = await signIn(
-    await createTestSessionManager({ ...createTestClientServices(server), fetch }),
+    await createTestSessionManager({ ...createTestClientServices(server), fetch: fetchWithHeaders }),
   );
   await syncEngine.syncNow();
   server.getChangeLog(store.ownerId).push(buildRecord('projects'));
